@@ -1,0 +1,16 @@
+import { bookingEndpoints } from './bookings';
+import { checkoutEndpoints } from './checkout';
+import { lotEndpoints } from './lot';
+import { portEndpoints } from './port';
+import { waitlistEndpoints } from './waitlist';
+import { zoneEndpoints } from './zones';
+
+/** Every API route, keyed by operation id. */
+export const allEndpoints = {
+  ...bookingEndpoints,
+  ...checkoutEndpoints,
+  ...lotEndpoints,
+  ...portEndpoints,
+  ...waitlistEndpoints,
+  ...zoneEndpoints,
+};
