@@ -1,6 +1,7 @@
 import { bookingEndpoints } from './bookings';
 import { checkoutEndpoints } from './checkout';
 import { lotEndpoints } from './lot';
+import { paymentWebhookEndpoints } from './payments';
 import { portEndpoints } from './port';
 import { waitlistEndpoints } from './waitlist';
 import { zoneEndpoints } from './zones';
@@ -10,6 +11,7 @@ export const allEndpoints = {
   ...bookingEndpoints,
   ...checkoutEndpoints,
   ...lotEndpoints,
+  ...paymentWebhookEndpoints,
   ...portEndpoints,
   ...waitlistEndpoints,
   ...zoneEndpoints,

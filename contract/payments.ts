@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defineEndpoint } from './endpoint';
 import { centsSchema, idSchema, instantSchema } from './primitives';
 
 export const METHOD_TYPES = ['card', 'ach'] as const;
@@ -17,7 +18,7 @@ export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
 /** `details` of `payment_refused`. `reason` is the processor's own text. */
 export const refusalSchema = z.object({
-  kind: z.enum(['declined', 'authentication_required', 'processor_error']),
+  kind: z.enum(['declined', 'authentication_required', 'processor_error', 'hold_expired']),
   reason: z.string(),
 });
 export type Refusal = z.infer<typeof refusalSchema>;
@@ -41,3 +42,13 @@ export const paymentSchema = z.object({
   at: instantSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+export const paymentWebhookEndpoints = {
+  receivePaymentWebhook: defineEndpoint({
+    method: 'post',
+    path: '/webhooks/payments',
+    summary: 'Receive a signed event from the payment switch',
+    access: 'guest',
+    rawRequestTypes: ['application/json'],
+  }),
+};

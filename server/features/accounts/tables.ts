@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { EquipmentSize } from '@/contract/primitives';
+import type { Language, NotifyPrefs, Role } from '@/contract/users';
+import { idColumn, instantColumn } from '@/server/db/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    authId: uuid().notNull().defaultRandom(),
+    name: text().notNull(),
+    /** Null once the account is deleted. */
+    email: text().unique(),
+    phone: text().notNull(),
+    company: text().notNull(),
+    role: text().$type<Role>().notNull(),
+    defaultPlate: text(),
+    defaultEquipment: text().$type<EquipmentSize>(),
+    language: text().$type<Language>().notNull().default('en'),
+    notifyPrefs: jsonb()
+      .$type<NotifyPrefs>()
+      .notNull()
+      .default({ waitlist: true, bookingStatus: true, reminders: true }),
+    /** Null for an account that signs in only with one-time codes. */
+    passwordHash: text(),
+    createdAt: instantColumn().notNull(),
+    deletedAt: instantColumn(),
+  },
+  (table) => [
+    index('users_staff')
+      .on(table.id)
+      .where(sql`${table.role} = 'staff'`),
+  ],
+);
+export type UserRow = typeof users.$inferSelect;
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);

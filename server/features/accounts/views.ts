@@ -1,0 +1,19 @@
+import type { User } from '@/contract/users';
+import type { UserRow } from './tables';
+
+export function toUser(row: UserRow): User {
+  return {
+    id: row.id,
+    authId: row.authId,
+    name: row.name,
+    email: row.email ?? '',
+    phone: row.phone,
+    company: row.company,
+    role: row.role,
+    defaultPlate: row.defaultPlate,
+    defaultEquipment: row.defaultEquipment,
+    language: row.language,
+    notifyPrefs: row.notifyPrefs,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

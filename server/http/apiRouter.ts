@@ -1,0 +1,47 @@
+import { Router, type Request } from 'express';
+import type { Access } from '@/contract/endpoint';
+import type { ServerContext } from '@/server/context';
+import { findSession, type Session } from '@/server/features/accounts/sessions';
+import { ApiError } from './ApiError';
+import { readRequestInput } from './requestInput';
+import type { Route } from './route';
+
+export function getBearerToken(request: Request): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+async function authorizeRequest(
+  context: ServerContext,
+  access: Access,
+  request: Request,
+): Promise<Session | undefined> {
+  if (access === 'guest') return undefined;
+  const token = getBearerToken(request);
+  const session = token && (await findSession(context, token));
+  if (!session) throw new ApiError('unauthenticated', 'A valid bearer token is required');
+  if (access !== 'user' && session.user.role !== access) {
+    throw new ApiError('forbidden', `Not allowed: the ${access} role is required`);
+  }
+  return session;
+}
+
+export function createApiRouter(context: ServerContext, routes: Route[]): Router {
+  const router = Router();
+  for (const { endpoint, handle } of routes) {
+    router[endpoint.method](endpoint.path, async (httpRequest, httpResponse) => {
+      const session = await authorizeRequest(context, endpoint.access, httpRequest);
+      const input = await readRequestInput(endpoint, httpRequest, httpResponse);
+      const isPublicRead = endpoint.access === 'guest' && endpoint.method === 'get';
+      httpResponse.setHeader('cache-control', isPublicRead ? 'no-cache' : 'no-store');
+
+      // defineRoute has checked the handler's request type against this same endpoint.
+      const request = { ...input, ...session, httpRequest, httpResponse } as never;
+      const result = await handle(context, request);
+
+      if (httpResponse.headersSent) return;
+      if (result === undefined) httpResponse.status(endpoint.status ?? 204).end();
+      else httpResponse.status(endpoint.status ?? 200).json(result);
+    });
+  }
+  return router;
+}
