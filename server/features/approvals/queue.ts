@@ -1,0 +1,62 @@
+import { max } from 'date-fns/max';
+import { and, countDistinct, eq, inArray } from 'drizzle-orm';
+import type { Approval } from '@/contract/lot';
+import type { Page, PageQuery } from '@/contract/primitives';
+import type { Queryable } from '@/server/db/connection';
+import { getFirstRow, groupRows, sumRows } from '@/server/db/rows';
+import { paginateByStart } from '../bookings/listing';
+import { bookings } from '../bookings/tables';
+import { selectStaffBookings, toStaffBooking } from '../gate/staffBookings';
+
+const isPending = eq(bookings.status, 'pending_approval');
+
+/** Lists pending requests by start, each as its first booking. */
+export async function listApprovals(
+  db: Queryable,
+  query: PageQuery,
+): Promise<Page<Approval> & { totalCount: number }> {
+  const pagination = paginateByStart(query, 'asc');
+  const firstBookingIds = db
+    .selectDistinctOn([bookings.checkoutId], { id: bookings.id })
+    .from(bookings)
+    .where(isPending)
+    .orderBy(bookings.checkoutId, bookings.start, bookings.plate);
+  const [firstBookings, countRows] = await Promise.all([
+    selectStaffBookings(db)
+      .where(and(inArray(bookings.id, firstBookingIds), pagination.where))
+      .orderBy(...pagination.orderBy)
+      .limit(pagination.limit),
+    db
+      .select({ totalCount: countDistinct(bookings.checkoutId) })
+      .from(bookings)
+      .where(isPending),
+  ]);
+
+  const { checkoutId, plate, end, totalCents } = bookings;
+  const members = await db
+    .select({ checkoutId, plate, end, totalCents })
+    .from(bookings)
+    .where(
+      and(
+        isPending,
+        inArray(
+          bookings.orderNo,
+          firstBookings.map(({ orderNo }) => orderNo),
+        ),
+      ),
+    );
+  const membersByCheckout = groupRows(members, (member) => member.checkoutId);
+
+  const page = pagination.toPage(firstBookings, (first) => {
+    const group = membersByCheckout.get(first.checkoutId) ?? [first];
+    return {
+      ...toStaffBooking(first),
+      bookingId: first.id,
+      bookingCount: group.length,
+      plates: [...new Set(group.map((member) => member.plate))].sort(),
+      lastEnd: max(group.map((member) => member.end)).toISOString(),
+      requestTotalCents: sumRows(group, (member) => member.totalCents),
+    };
+  });
+  return { ...page, ...getFirstRow(countRows) };
+}

@@ -1,0 +1,113 @@
+import { clamp } from 'date-fns/clamp';
+import { inArray } from 'drizzle-orm';
+import type { TimelineEvent } from '@/contract/bookings';
+import { ApiError } from '@/server/http/ApiError';
+import { getOverstayWindow } from '../capacity/overstays';
+import type { CapacityScope } from '../capacity/scope';
+import type { BookingRecord } from './queries';
+import { getLedgerWindow, isPublicStatus } from './statusRules';
+import { bookingEvents, bookings, type BookingRow, type StoredStatus } from './tables';
+
+export type BookingEvent = TimelineEvent | 'released' | 'merged';
+
+const PAID_STATUSES: StoredStatus[] = ['confirmed', 'active', 'completed', 'cancelled'];
+
+/** An event without `to` leaves the status unchanged. */
+const TRANSITIONS: Record<BookingEvent, { from: StoredStatus[]; to?: StoredStatus }> = {
+  confirmed: { from: ['held'], to: 'confirmed' },
+  requested: { from: ['held'], to: 'pending_approval' },
+  released: { from: ['held'], to: 'released' },
+  merged: { from: ['held', 'pending_approval'], to: 'merged' },
+  approved: { from: ['pending_approval'], to: 'confirmed' },
+  rejected: { from: ['pending_approval'], to: 'rejected' },
+  withdrawn: { from: ['pending_approval'], to: 'cancelled' },
+  expired: { from: ['pending_approval'], to: 'expired' },
+  payment_failed: { from: ['pending_approval'] },
+  started: { from: ['confirmed'], to: 'active' },
+  cancelled: { from: ['confirmed'], to: 'cancelled' },
+  cancelled_unpaid: { from: ['confirmed'], to: 'cancelled' },
+  cancelled_by_staff: { from: ['confirmed', 'active', 'completed'], to: 'cancelled' },
+  completed: { from: ['active'], to: 'completed' },
+  left_early: { from: ['active'], to: 'completed' },
+  extended: { from: ['confirmed', 'active'] },
+  plate_changed: { from: ['held', 'pending_approval', 'confirmed', 'active'] },
+  checked_in: { from: ['active'] },
+  checked_out: { from: ['active', 'completed', 'cancelled'] },
+  payment_returned: { from: PAID_STATUSES },
+  repaid: { from: ['pending_approval', ...PAID_STATUSES] },
+};
+
+type BookingChanges = Partial<Omit<BookingRow, 'id' | 'status' | 'zoneId'>>;
+
+export function assertEventAllowed(booking: BookingRow, event: BookingEvent): void {
+  if (TRANSITIONS[event].from.includes(booking.status)) return;
+  throw new ApiError(
+    'invalid_booking_state',
+    `Event ${event} is not allowed in status ${booking.status}`,
+  );
+}
+
+/** A sweep that catches up after downtime records when each event was due. */
+function getEventTime(booking: BookingRow, event: TimelineEvent, now: Date): Date {
+  const lifetime = { start: booking.createdAt, end: now };
+  if (event === 'started' || event === 'expired') return clamp(booking.start, lifetime);
+  return event === 'completed' ? clamp(booking.end, lifetime) : now;
+}
+
+function recordCapacityChange(
+  { now, ledgerChanges, freedWindows }: CapacityScope,
+  before: BookingRow,
+  after: BookingRow,
+): void {
+  const windowBefore = getLedgerWindow(before);
+  const windowAfter = getLedgerWindow(after);
+  if (windowBefore) ledgerChanges.push({ ...windowBefore, spaces: -1 });
+  if (windowAfter) ledgerChanges.push({ ...windowAfter, spaces: 1 });
+  const overstayBefore = getOverstayWindow(before, now);
+  if (overstayBefore && !getOverstayWindow(after, now)) freedWindows.push(overstayBefore);
+}
+
+/**
+ * The only code that changes a booking's status. Applies `event` and `changes` to the locked
+ * `targets`, writes their timelines and records the effect on capacity. Returns the new records.
+ */
+export async function applyBookingEvent(
+  scope: CapacityScope,
+  targets: BookingRecord[],
+  event: BookingEvent,
+  { changes, note }: { changes?: BookingChanges; note?: string } = {},
+): Promise<BookingRecord[]> {
+  if (targets.length === 0) return [];
+  const { tx, now } = scope;
+  const { to } = TRANSITIONS[event];
+  const update = { ...changes, ...(to && { status: to }) };
+
+  const updated: BookingRecord[] = [];
+  const timelineRows: (typeof bookingEvents.$inferInsert)[] = [];
+  for (const before of targets) {
+    assertEventAllowed(before, event);
+    const after = { ...before, ...update };
+    updated.push(after);
+    recordCapacityChange(scope, before, after);
+    if (event === 'released' || event === 'merged' || !isPublicStatus(after.status)) continue;
+    timelineRows.push({
+      bookingId: after.id,
+      event,
+      status: after.status,
+      note,
+      at: getEventTime(after, event, now),
+    });
+  }
+
+  await tx
+    .update(bookings)
+    .set(update)
+    .where(
+      inArray(
+        bookings.id,
+        targets.map(({ id }) => id),
+      ),
+    );
+  if (timelineRows.length > 0) await tx.insert(bookingEvents).values(timelineRows);
+  return updated;
+}

@@ -1,0 +1,85 @@
+import { and, eq, gte, sql } from 'drizzle-orm';
+import { DAY_MS } from '@/contract/rules/portTime';
+import type { Queryable, Transaction } from '@/server/db/connection';
+import { isConstraintViolation } from '@/server/db/errors';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
+import { ApiError } from '@/server/http/ApiError';
+import type { ZoneRow } from '../zones/tables';
+import { CAPACITY_CONSTRAINT, capacityDays } from './tables';
+
+export function createZoneFullError(fullDates: string[] = []): ApiError {
+  const suffix = fullDates.length > 0 ? `on ${fullDates.join(', ')}` : 'at that time';
+  return new ApiError('zone_full', `The zone has no free space ${suffix}`, {
+    details: { fullDates },
+  });
+}
+
+const selectLedgerDays = definePreparedQuery('select_ledger_days', (db) =>
+  db
+    .select({
+      zoneId: capacityDays.zoneId,
+      day: capacityDays.day,
+      peak: capacityDays.peak,
+      counts: sql<
+        number[] | null
+      >`case when ${capacityDays.day} = any(${sql.placeholder('detailedDays')})
+        then to_json(${capacityDays.counts}) end`,
+    })
+    .from(capacityDays)
+    .where(
+      sql`${capacityDays.day} = any(${sql.placeholder('days')})
+        and ${capacityDays.zoneId} = any(${sql.placeholder('zoneIds')})`,
+    ),
+);
+
+/** Reads the peak of each of `days`, and the quarter-hour counts of `detailedDays` only. */
+export function readLedgerDays(
+  db: Queryable,
+  query: { zoneIds: string[]; days: number[]; detailedDays: number[] },
+) {
+  return selectLedgerDays(db).execute(query);
+}
+
+const ADD_DELTAS_SQL = `
+  insert into capacity_days as ledger (day, zone_id, counts, peak, spaces)
+  select delta.day, zones.id, delta.counts, delta.peak, zones.total_spaces
+  from zones, json_to_recordset($2) as delta(day int, counts int[], peak int)
+  where zones.id = $1
+  on conflict (day, zone_id) do update set (counts, peak) = (
+    select array_agg(used + added order by index), max(used + added)
+    from unnest(ledger.counts, excluded.counts) with ordinality as quarter(used, added, index)
+  )`;
+
+/** Adds `deltasByDay` to a zone's counts in one statement. The caller holds the ledger lock. */
+export async function addLedgerDeltas(
+  tx: Transaction,
+  zoneId: string,
+  deltasByDay: Map<number, number[]>,
+): Promise<void> {
+  const deltas = [...deltasByDay].map(([day, counts]) => ({
+    day,
+    counts,
+    peak: Math.max(...counts),
+  }));
+  try {
+    await tx.$client.query({
+      name: 'add_ledger_deltas',
+      text: ADD_DELTAS_SQL,
+      values: [zoneId, JSON.stringify(deltas)],
+    });
+  } catch (error) {
+    throw isConstraintViolation(error, CAPACITY_CONSTRAINT) ? createZoneFullError() : error;
+  }
+}
+
+/**
+ * Copies the zone's size to the days that can still be booked. A day whose elapsed hours were
+ * fuller than the new size keeps that peak as its bound; writers check such a day exactly.
+ */
+export async function resizeLedger(tx: Transaction, zone: ZoneRow, now: Date): Promise<void> {
+  const yesterday = Math.floor(now.getTime() / DAY_MS) - 1;
+  await tx
+    .update(capacityDays)
+    .set({ spaces: sql`greatest(${zone.totalSpaces}, ${capacityDays.peak})` })
+    .where(and(eq(capacityDays.zoneId, zone.id), gte(capacityDays.day, yesterday)));
+}

@@ -1,0 +1,58 @@
+import { and, eq, lte, or } from 'drizzle-orm';
+import type { StorageContext } from '@/server/context';
+import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
+import { runCapacityTransaction } from '../capacity/capacityTransaction';
+import type { CapacityScope } from '../capacity/scope';
+import { createNotices } from '../notices/createNotices';
+import { findZoneMismatch } from '../zones/eligibility';
+import { listZones } from '../zones/queries';
+import type { ZoneRow } from '../zones/tables';
+import { buildEntryNotice } from './entryNotices';
+import { setEntryStatus } from './entryStatus';
+import { isOpenEntry, waitlistEntries, type WaitlistRow } from './tables';
+
+async function expireEntries(scope: CapacityScope, entries: WaitlistRow[]): Promise<void> {
+  if (entries.length === 0) return;
+  await setEntryStatus(scope, entries, 'expired');
+  const zones = await listZones(scope.tx);
+  const notices = entries.map((entry) => {
+    const offeredZone = zones.find(({ id }) => id === entry.offeredZoneId);
+    return buildEntryNotice('waitlist_expired', entry, offeredZone);
+  });
+  await createNotices(scope, notices);
+}
+
+/** Expires unclaimed offers and entries that can no longer be booked. Returns their count. */
+export function expireDueEntries(context: StorageContext): Promise<number> {
+  return runInBatches(() =>
+    runCapacityTransaction(context, async (scope) => {
+      const entries = await scope.tx
+        .select()
+        .from(waitlistEntries)
+        .where(and(isOpenEntry, lte(waitlistEntries.expiresAt, scope.now)))
+        .orderBy(waitlistEntries.sequence)
+        .limit(SWEEP_BATCH_SIZE)
+        .for('update');
+      await expireEntries(scope, entries);
+      return entries.length;
+    }),
+  );
+}
+
+/** Expires the entries tied to `zone` that it can no longer serve after an edit. */
+export async function expireMismatchedEntries(scope: CapacityScope, zone: ZoneRow): Promise<void> {
+  const entries = await scope.tx
+    .select()
+    .from(waitlistEntries)
+    .where(
+      and(
+        isOpenEntry,
+        or(eq(waitlistEntries.zoneId, zone.id), eq(waitlistEntries.offeredZoneId, zone.id)),
+      ),
+    )
+    .for('update');
+  await expireEntries(
+    scope,
+    entries.filter((entry) => findZoneMismatch(zone, entry, scope.now)),
+  );
+}

@@ -1,0 +1,38 @@
+import { asc, eq, sql } from 'drizzle-orm';
+import type { Zone } from '@/contract/zones';
+import type { Queryable, Transaction } from '@/server/db/connection';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
+import { requireFound } from '@/server/http/ApiError';
+import { zones, type ZoneRow } from './tables';
+
+export function toZone(row: ZoneRow): Zone {
+  return { ...row, retiredAt: row.retiredAt?.toISOString() ?? null };
+}
+
+const selectZones = definePreparedQuery('select_zones', (db) =>
+  db.select().from(zones).orderBy(asc(zones.name), asc(zones.id)),
+);
+
+/** Lists every zone by name, retired ones included. */
+export function listZones(db: Queryable): Promise<ZoneRow[]> {
+  return selectZones(db).execute();
+}
+
+export async function getZone(db: Queryable, zoneId: string): Promise<ZoneRow> {
+  const [zone] = await db.select().from(zones).where(eq(zones.id, zoneId));
+  return requireFound(zone, 'Zone');
+}
+
+const selectZoneForKeyShare = definePreparedQuery('select_zone_for_key_share', (db) =>
+  db
+    .select()
+    .from(zones)
+    .where(eq(zones.id, sql.placeholder('zoneId')))
+    .for('key share'),
+);
+
+/** Reads a zone that is not retired, and blocks edits to it until `tx` ends. */
+export async function lockOpenZone(tx: Transaction, zoneId: string): Promise<ZoneRow> {
+  const [zone] = await selectZoneForKeyShare(tx).execute({ zoneId });
+  return requireFound(zone?.retiredAt ? undefined : zone, 'Zone');
+}

@@ -1,0 +1,39 @@
+import { expireDueRequests } from '@/server/features/approvals/expiry';
+import { cancelUnpaidStays } from '@/server/features/bookings/cancellation';
+import { sendDueReminders } from '@/server/features/bookings/reminders';
+import { completeDueStays, startDueStays } from '@/server/features/bookings/stayLifecycle';
+import { autoBookOffer } from '@/server/features/checkout/autoBook';
+import {
+  reconcilePaymentJob,
+  removeMethodJob,
+  sendRefundJob,
+} from '@/server/features/payments/jobs';
+import { reconcilePayment } from '@/server/features/payments/operations';
+import { queueDuePaymentChecks } from '@/server/features/payments/recovery';
+import { removeUnusedMethod } from '@/server/features/payments/removeMethod';
+import { sendRefund } from '@/server/features/payments/sendRefund';
+import { expireDueEntries } from '@/server/features/waitlist/expiry';
+import { autoBookJob } from '@/server/features/waitlist/jobs';
+import { pruneRateLimits } from '@/server/http/pruneRateLimits';
+import { defineJobHandler, type JobHandler, type Sweep } from './job';
+
+export const jobHandlers: JobHandler[] = [
+  defineJobHandler(autoBookJob, autoBookOffer),
+  defineJobHandler(reconcilePaymentJob, reconcilePayment),
+  defineJobHandler(removeMethodJob, removeUnusedMethod),
+  defineJobHandler(sendRefundJob, sendRefund),
+];
+
+/** Run every few seconds, in this order: stays end before others start and need their numbers. */
+export const dueSweeps: Sweep[] = [
+  expireDueEntries,
+  expireDueRequests,
+  cancelUnpaidStays,
+  completeDueStays,
+  startDueStays,
+  sendDueReminders,
+  queueDuePaymentChecks,
+];
+
+/** Run hourly. */
+export const pruneSweeps: Sweep[] = [pruneRateLimits];

@@ -1,0 +1,20 @@
+import { approvalRoutes } from './features/approvals/routes';
+import { bookingRoutes } from './features/bookings/routes';
+import { checkoutRoutes } from './features/checkout/routes';
+import { gateRoutes } from './features/gate/routes';
+import { paymentWebhookRoutes } from './features/payments/routes';
+import { portRoutes } from './features/port/routes';
+import { waitlistRoutes } from './features/waitlist/routes';
+import { zoneRoutes } from './features/zones/routes';
+import type { Route } from './http/route';
+
+export const allRoutes: Route[] = [
+  ...approvalRoutes,
+  ...bookingRoutes,
+  ...checkoutRoutes,
+  ...gateRoutes,
+  ...paymentWebhookRoutes,
+  ...portRoutes,
+  ...waitlistRoutes,
+  ...zoneRoutes,
+];
