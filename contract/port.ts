@@ -20,6 +20,13 @@ export const portEndpoints = {
     access: 'guest',
     response: z.object({ status: z.literal('ok') }),
   }),
+  getOpenApiDocument: defineEndpoint({
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'Get the OpenAPI document of this API',
+    access: 'guest',
+    response: z.record(z.string(), z.unknown()),
+  }),
   getPort: defineEndpoint({
     method: 'get',
     path: '/port',
