@@ -89,6 +89,11 @@ export const FIELD_ERROR_CODES = [
   // Zones
   'invalid_polygon',
 
+  // Terminals
+  'terminal_exists',
+  'thresholds_out_of_order',
+  'notice_expiry_out_of_range',
+
   // Payments
   'invalid_card_number',
   'invalid_expiry',

@@ -74,6 +74,25 @@ CREATE TABLE "bookings" (
 	CONSTRAINT "bookings_owed_range" CHECK ("bookings"."owed_cents" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "camera_snapshots" (
+	"camera_id" uuid PRIMARY KEY NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"image" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"digest" text GENERATED ALWAYS AS (left(encode(sha256(image), 'hex'), 16)) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cameras" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"kind" text NOT NULL,
+	"terminal_id" uuid,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	CONSTRAINT "cameras_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "capacity_days" (
 	"day" integer NOT NULL,
 	"zone_id" uuid NOT NULL,
@@ -182,6 +201,61 @@ CREATE TABLE "staff_actions" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "terminal_readings" (
+	"terminal_id" uuid NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL,
+	"pregate_wait_min" integer,
+	"turn_time_min" integer,
+	CONSTRAINT "terminal_readings_terminal_id_observed_at_pk" PRIMARY KEY("terminal_id","observed_at")
+);
+--> statement-breakpoint
+CREATE TABLE "terminals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"code" text,
+	"lat" double precision,
+	"lon" double precision,
+	"gate_hours" jsonb,
+	"busy_above_min" integer DEFAULT 60 NOT NULL,
+	"severe_above_min" integer DEFAULT 120 NOT NULL,
+	"notice_text" text DEFAULT '' NOT NULL,
+	"notice_text_es" text DEFAULT '' NOT NULL,
+	"notice_status" text,
+	"notice_expires_at" timestamp (3) with time zone,
+	"readings_revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "terminals_name_unique" UNIQUE("search_name"),
+	CONSTRAINT "terminals_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "road_segments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"geometry" jsonb NOT NULL,
+	"speed_kph" double precision,
+	"free_flow_kph" double precision,
+	"observed_at" timestamp (3) with time zone,
+	CONSTRAINT "road_segments_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "vessel_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"voyage" text NOT NULL,
+	"terminal_id" uuid NOT NULL,
+	"berth" text,
+	"eta" timestamp (3) with time zone,
+	"etd" timestamp (3) with time zone,
+	"ata" timestamp (3) with time zone,
+	"atd" timestamp (3) with time zone,
+	"has_ata_field" boolean NOT NULL,
+	"has_atd_field" boolean NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "vessel_calls_natural_key" UNIQUE("search_name","voyage","terminal_id")
+);
+--> statement-breakpoint
 CREATE TABLE "waitlist_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "waitlist_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -197,6 +271,14 @@ CREATE TABLE "waitlist_entries" (
 	"auto_book" jsonb,
 	"booking_id" uuid,
 	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weather_observations" (
+	"observed_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
+	"temp_c" double precision,
+	"condition" text,
+	"wind_kph" double precision,
+	"visibility_km" double precision
 );
 --> statement-breakpoint
 CREATE TABLE "zone_closures" (
@@ -237,6 +319,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "booking_events" ADD CONSTRAINT "booking_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_snapshots" ADD CONSTRAINT "camera_snapshots_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cameras" ADD CONSTRAINT "cameras_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capacity_days" ADD CONSTRAINT "capacity_days_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -248,6 +332,8 @@ ALTER TABLE "refund_shares" ADD CONSTRAINT "refund_shares_booking_id_bookings_id
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminal_readings" ADD CONSTRAINT "terminal_readings_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vessel_calls" ADD CONSTRAINT "vessel_calls_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_offered_zone_id_zones_id_fk" FOREIGN KEY ("offered_zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -262,6 +348,7 @@ CREATE INDEX "bookings_live" ON "bookings" USING btree ("status","start") WHERE 
 CREATE INDEX "bookings_on_site" ON "bookings" USING btree ("end") WHERE "bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null;--> statement-breakpoint
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("start","id") WHERE "bookings"."owed_cents" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_space_in_use" ON "bookings" USING btree ("zone_id","space_no") WHERE "bookings"."status" = 'active' or ("bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null);--> statement-breakpoint
+CREATE INDEX "cameras_terminal" ON "cameras" USING btree ("terminal_id");--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_user_ref" ON "payment_methods" USING btree ("user_id","provider_ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_one_default" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
@@ -273,6 +360,9 @@ CREATE INDEX "payments_due" ON "payments" USING btree ("next_check_at") WHERE "p
 CREATE INDEX "refunds_payment" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_user_issued" ON "refunds" USING btree ("user_id","issued_at");--> statement-breakpoint
 CREATE INDEX "refunds_due" ON "refunds" USING btree ("next_check_at") WHERE "refunds"."next_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "terminal_readings_observed_at" ON "terminal_readings" USING btree ("observed_at");--> statement-breakpoint
+CREATE INDEX "vessel_calls_last_event" ON "vessel_calls" USING btree (greatest("eta", "etd", "ata"));--> statement-breakpoint
+CREATE INDEX "vessel_calls_observed_at" ON "vessel_calls" USING btree ("observed_at");--> statement-breakpoint
 CREATE INDEX "waitlist_entries_user" ON "waitlist_entries" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "waitlist_entries_waiting" ON "waitlist_entries" USING btree ("start") WHERE "waitlist_entries"."status" = 'waiting';--> statement-breakpoint
 CREATE INDEX "waitlist_entries_due" ON "waitlist_entries" USING btree ("expires_at") WHERE "waitlist_entries"."status" in ('waiting', 'offered');--> statement-breakpoint
