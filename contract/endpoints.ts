@@ -1,6 +1,7 @@
 import { bookingEndpoints } from './bookings';
 import { checkoutEndpoints } from './checkout';
 import { lotEndpoints } from './lot';
+import { paymentMethodEndpoints } from './paymentMethods';
 import { paymentWebhookEndpoints } from './payments';
 import { portEndpoints } from './port';
 import { waitlistEndpoints } from './waitlist';
@@ -11,6 +12,7 @@ export const allEndpoints = {
   ...bookingEndpoints,
   ...checkoutEndpoints,
   ...lotEndpoints,
+  ...paymentMethodEndpoints,
   ...paymentWebhookEndpoints,
   ...portEndpoints,
   ...waitlistEndpoints,

@@ -48,6 +48,8 @@ export const ERROR_STATUS = {
 
   // Payment methods
   method_in_use: 409,
+  method_limit_reached: 409,
+  method_not_saved: 503,
 
   // Feeds and terminals
   invalid_feed_key: 401,

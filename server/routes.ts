@@ -2,6 +2,7 @@ import { approvalRoutes } from './features/approvals/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { checkoutRoutes } from './features/checkout/routes';
 import { gateRoutes } from './features/gate/routes';
+import { paymentMethodRoutes } from './features/payment-methods/routes';
 import { paymentWebhookRoutes } from './features/payments/routes';
 import { portRoutes } from './features/port/routes';
 import { waitlistRoutes } from './features/waitlist/routes';
@@ -13,6 +14,7 @@ export const allRoutes: Route[] = [
   ...bookingRoutes,
   ...checkoutRoutes,
   ...gateRoutes,
+  ...paymentMethodRoutes,
   ...paymentWebhookRoutes,
   ...portRoutes,
   ...waitlistRoutes,

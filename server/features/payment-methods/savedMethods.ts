@@ -4,6 +4,15 @@ import { getFirstRow } from '@/server/db/rows';
 import { requireFound } from '@/server/http/ApiError';
 import { paymentMethods, type PaymentMethodRow } from './tables';
 
+/** Oldest first. */
+export function listSavedMethods(db: Queryable, userId: string): Promise<PaymentMethodRow[]> {
+  return db
+    .select()
+    .from(paymentMethods)
+    .where(eq(paymentMethods.userId, userId))
+    .orderBy(paymentMethods.sequence);
+}
+
 export async function getSavedMethod(
   db: Queryable,
   userId: string,
@@ -21,10 +30,7 @@ export async function insertSavedMethod(
   tx: Transaction,
   method: Omit<typeof paymentMethods.$inferInsert, 'isDefault'>,
 ): Promise<PaymentMethodRow> {
-  const savedMethods = await tx
-    .select()
-    .from(paymentMethods)
-    .where(eq(paymentMethods.userId, method.userId));
+  const savedMethods = await listSavedMethods(tx, method.userId);
   // The processor returns its existing reference when a customer saves the same card again.
   const duplicate = savedMethods.find(({ providerRef }) => providerRef === method.providerRef);
   if (duplicate) return duplicate;
