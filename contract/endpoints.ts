@@ -1,3 +1,4 @@
+import { authEndpoints } from './auth';
 import { bookingEndpoints } from './bookings';
 import { checkoutEndpoints } from './checkout';
 import { lotEndpoints } from './lot';
@@ -9,6 +10,7 @@ import { zoneEndpoints } from './zones';
 
 /** Every API route, keyed by operation id. */
 export const allEndpoints = {
+  ...authEndpoints,
   ...bookingEndpoints,
   ...checkoutEndpoints,
   ...lotEndpoints,

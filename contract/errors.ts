@@ -15,6 +15,11 @@ export const ERROR_STATUS = {
 
   // Accounts
   invalid_credentials: 401,
+  account_not_found: 404,
+  email_taken: 409,
+  code_not_sent: 503,
+  account_in_use: 409,
+  last_staff_member: 409,
 
   // Zones
   zone_name_taken: 409,
@@ -71,6 +76,11 @@ export const FIELD_ERROR_CODES = [
   'invalid_email',
   'invalid_phone',
   'invalid_plate',
+  'code_length',
+  'incorrect_code',
+  'password_length',
+  'incorrect_password',
+  'read_only',
 
   // Stays
   'invalid_instant',

@@ -1,3 +1,4 @@
+import { accountRoutes } from './features/accounts/routes';
 import { approvalRoutes } from './features/approvals/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { checkoutRoutes } from './features/checkout/routes';
@@ -10,6 +11,7 @@ import { zoneRoutes } from './features/zones/routes';
 import type { Route } from './http/route';
 
 export const allRoutes: Route[] = [
+  ...accountRoutes,
   ...approvalRoutes,
   ...bookingRoutes,
   ...checkoutRoutes,

@@ -1,3 +1,5 @@
+import { pruneCodes } from '@/server/features/accounts/codes';
+import { pruneSessions } from '@/server/features/accounts/sessions';
 import { expireDueRequests } from '@/server/features/approvals/expiry';
 import { cancelUnpaidStays } from '@/server/features/bookings/cancellation';
 import { sendDueReminders } from '@/server/features/bookings/reminders';
@@ -36,4 +38,4 @@ export const dueSweeps: Sweep[] = [
 ];
 
 /** Run hourly. */
-export const pruneSweeps: Sweep[] = [pruneRateLimits];
+export const pruneSweeps: Sweep[] = [pruneCodes, pruneSessions, pruneRateLimits];

@@ -1,4 +1,12 @@
 CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"network_hash" text NOT NULL,
+	"failed_tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -13,6 +21,7 @@ CREATE TABLE "users" (
 	"phone" text NOT NULL,
 	"company" text NOT NULL,
 	"role" text NOT NULL,
+	"customer_role" text DEFAULT 'driver' NOT NULL,
 	"default_plate" text,
 	"default_equipment" text,
 	"language" text DEFAULT 'en' NOT NULL,
@@ -338,7 +347,9 @@ ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_user_id_users_id
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_offered_zone_id_zones_id_fk" FOREIGN KEY ("offered_zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zone_closures" ADD CONSTRAINT "zone_closures_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "one_time_codes_expiry" ON "one_time_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_staff" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';--> statement-breakpoint
 CREATE INDEX "bookings_user_start" ON "bookings" USING btree ("user_id","start","id");--> statement-breakpoint
 CREATE INDEX "bookings_user_status" ON "bookings" USING btree ("user_id","status","start","id");--> statement-breakpoint

@@ -1,9 +1,10 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { DAY_MS } from '@/contract/rules/portTime';
 import type { TokenClaims } from '@/contract/users';
-import type { ServerContext } from '@/server/context';
+import type { ServerContext, StorageContext } from '@/server/context';
+import type { Queryable } from '@/server/db/connection';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { getFirstRow } from '@/server/db/rows';
 import { sessions, users, type UserRow } from './tables';
@@ -12,34 +13,67 @@ const SESSION_LIFETIME_MS = 30 * DAY_MS;
 // Keeps other tokens signed with JWT_SECRET from passing as session tokens.
 const SESSION_AUDIENCE = 'session';
 
-type SessionContext = Pick<ServerContext, 'db' | 'clock' | 'settings'>;
+type SessionContext = Pick<ServerContext, 'clock' | 'settings'> & { db: Queryable };
 
 export interface Session {
   sessionId: string;
   user: UserRow;
 }
 
-/** Starts a session for `user` and returns its token. */
-export async function createSession(
-  { db, clock, settings }: SessionContext,
-  user: UserRow,
+function getExpiry(issuedAt: Date): Date {
+  return new Date(issuedAt.getTime() + SESSION_LIFETIME_MS);
+}
+
+function signToken(
+  { settings }: SessionContext,
+  { sessionId, user }: Session,
+  issuedAt: Date,
 ): Promise<string> {
-  const now = clock.now();
-  const expiresAt = new Date(now.getTime() + SESSION_LIFETIME_MS);
-  const session = getFirstRow(
-    await db.insert(sessions).values({ userId: user.id, expiresAt }).returning(),
-  );
   const claims = {
     sub: user.authId,
-    sid: session.id,
+    sid: sessionId,
     role: user.role,
-    iat: getUnixTime(now),
-    exp: getUnixTime(expiresAt),
+    iat: getUnixTime(issuedAt),
+    exp: getUnixTime(getExpiry(issuedAt)),
   } satisfies TokenClaims;
   return new SignJWT(claims)
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(SESSION_AUDIENCE)
     .sign(Buffer.from(settings.JWT_SECRET));
+}
+
+/** Starts a session for `user` and returns its token. */
+export async function createSession(context: SessionContext, user: UserRow): Promise<string> {
+  const now = context.clock.now();
+  const rows = await context.db
+    .insert(sessions)
+    .values({ userId: user.id, expiresAt: getExpiry(now) })
+    .returning();
+  return signToken(context, { sessionId: getFirstRow(rows).id, user }, now);
+}
+
+/** Returns a new token for the same session, so a client that loses the reply stays signed in. */
+export async function renewSession(context: SessionContext, session: Session): Promise<string> {
+  const now = context.clock.now();
+  await context.db
+    .update(sessions)
+    .set({ expiresAt: getExpiry(now) })
+    .where(eq(sessions.id, session.sessionId));
+  return signToken(context, session, now);
+}
+
+export async function endSession(db: Queryable, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Ends every session of the user, except `keptSessionId`. */
+export async function endUserSessions(db: Queryable, userId: string, keptSessionId?: string) {
+  const isOtherSession = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
+}
+
+export async function pruneSessions({ db, clock }: StorageContext): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }
 
 async function verifyToken(

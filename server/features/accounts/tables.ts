@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { CustomerRole } from '@/contract/auth';
 import type { EquipmentSize } from '@/contract/primitives';
 import type { Language, NotifyPrefs, Role } from '@/contract/users';
 import { idColumn, instantColumn } from '@/server/db/columns';
@@ -15,6 +16,8 @@ export const users = pgTable(
     phone: text().notNull(),
     company: text().notNull(),
     role: text().$type<Role>().notNull(),
+    /** The role that a staff member returns to on removal. */
+    customerRole: text().$type<CustomerRole>().notNull().default('driver'),
     defaultPlate: text(),
     defaultEquipment: text().$type<EquipmentSize>(),
     language: text().$type<Language>().notNull().default('en'),
@@ -44,5 +47,22 @@ export const sessions = pgTable(
       .references(() => users.id),
     expiresAt: instantColumn().notNull(),
   },
-  (table) => [index('sessions_user').on(table.userId)],
+  (table) => [
+    index('sessions_user').on(table.userId),
+    index('sessions_expiry').on(table.expiresAt),
+  ],
+);
+
+/** At most one code per e-mail address. All three hashes are keyed. */
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    emailHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    /** The client network that requested the code. */
+    networkHash: text().notNull(),
+    failedTries: integer().notNull(),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index('one_time_codes_expiry').on(table.expiresAt)],
 );

@@ -1,3 +1,4 @@
+import type { Profile } from '@/contract/auth';
 import type { User } from '@/contract/users';
 import type { UserRow } from './tables';
 
@@ -16,4 +17,8 @@ export function toUser(row: UserRow): User {
     notifyPrefs: row.notifyPrefs,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+export function toProfile(row: UserRow): Profile {
+  return { ...toUser(row), hasPassword: row.passwordHash !== null };
 }
