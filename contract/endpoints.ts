@@ -1,6 +1,7 @@
 import { authEndpoints } from './auth';
 import { bookingEndpoints } from './bookings';
 import { checkoutEndpoints } from './checkout';
+import { fleetEndpoints } from './fleet';
 import { lotEndpoints } from './lot';
 import { paymentMethodEndpoints } from './paymentMethods';
 import { paymentWebhookEndpoints } from './payments';
@@ -13,6 +14,7 @@ export const allEndpoints = {
   ...authEndpoints,
   ...bookingEndpoints,
   ...checkoutEndpoints,
+  ...fleetEndpoints,
   ...lotEndpoints,
   ...paymentMethodEndpoints,
   ...paymentWebhookEndpoints,

@@ -56,6 +56,9 @@ export const ERROR_STATUS = {
   method_limit_reached: 409,
   method_not_saved: 503,
 
+  // Fleet
+  roster_limit_reached: 409,
+
   // Feeds and terminals
   invalid_feed_key: 401,
 } as const;
@@ -97,6 +100,10 @@ export const FIELD_ERROR_CODES = [
   'power_not_supported',
   'duplicate_plate',
   'reason_length',
+
+  // Fleet
+  'plate_in_roster',
+  'driver_in_roster',
 
   // Zones
   'invalid_polygon',

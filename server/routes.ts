@@ -2,6 +2,7 @@ import { accountRoutes } from './features/accounts/routes';
 import { approvalRoutes } from './features/approvals/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { checkoutRoutes } from './features/checkout/routes';
+import { fleetRoutes } from './features/fleet/routes';
 import { gateRoutes } from './features/gate/routes';
 import { paymentMethodRoutes } from './features/payment-methods/routes';
 import { paymentWebhookRoutes } from './features/payments/routes';
@@ -15,6 +16,7 @@ export const allRoutes: Route[] = [
   ...approvalRoutes,
   ...bookingRoutes,
   ...checkoutRoutes,
+  ...fleetRoutes,
   ...gateRoutes,
   ...paymentMethodRoutes,
   ...paymentWebhookRoutes,

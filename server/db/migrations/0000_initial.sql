@@ -112,6 +112,22 @@ CREATE TABLE "capacity_days" (
 	CONSTRAINT "capacity_days_within_spaces" CHECK ("capacity_days"."peak" <= "capacity_days"."spaces")
 );
 --> statement-breakpoint
+CREATE TABLE "roster_drivers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"phone" text
+);
+--> statement-breakpoint
+CREATE TABLE "roster_trucks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plate" text NOT NULL,
+	"equipment" text NOT NULL,
+	"driver_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -331,6 +347,9 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_zone_id_zones_id_fk" FOREIGN KEY
 ALTER TABLE "camera_snapshots" ADD CONSTRAINT "camera_snapshots_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cameras" ADD CONSTRAINT "cameras_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capacity_days" ADD CONSTRAINT "capacity_days_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_drivers" ADD CONSTRAINT "roster_drivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_trucks" ADD CONSTRAINT "roster_trucks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_trucks" ADD CONSTRAINT "roster_trucks_driver_id_roster_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."roster_drivers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +379,9 @@ CREATE INDEX "bookings_on_site" ON "bookings" USING btree ("end") WHERE "booking
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("start","id") WHERE "bookings"."owed_cents" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_space_in_use" ON "bookings" USING btree ("zone_id","space_no") WHERE "bookings"."status" = 'active' or ("bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null);--> statement-breakpoint
 CREATE INDEX "cameras_terminal" ON "cameras" USING btree ("terminal_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "roster_drivers_user_name" ON "roster_drivers" USING btree ("user_id","name_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "roster_trucks_user_plate" ON "roster_trucks" USING btree ("user_id","plate");--> statement-breakpoint
+CREATE INDEX "roster_trucks_driver" ON "roster_trucks" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_user_ref" ON "payment_methods" USING btree ("user_id","provider_ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_one_default" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
