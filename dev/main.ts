@@ -6,6 +6,7 @@ import { OperatorError } from '@/server/OperatorError';
 import { runEntryPoint, waitForShutdownSignal } from '@/server/runEntryPoint';
 import { readSettings } from '@/server/settings';
 import { printBanner } from './banner';
+import { seedParking } from './demo/parking/seedParking';
 import { assertAppPortFree, startExpoServer } from './expoServer';
 import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from './server/databases';
 import { startDevServer } from './server/devServer';
@@ -38,6 +39,7 @@ runEntryPoint(async () => {
     logger: createLogger(LOG_LEVEL),
     environment: process.env,
     runsBackgroundWork: true,
+    seed: seedParking,
   });
   const expo = target === 'api' ? undefined : startExpoServer(target, APP_PORT, server.url);
   const expoExit = expo && once(expo, 'exit');
