@@ -1,3 +1,4 @@
+import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
 import { bookingEndpoints } from './bookings';
 import { checkoutEndpoints } from './checkout';
@@ -6,11 +7,14 @@ import { lotEndpoints } from './lot';
 import { paymentMethodEndpoints } from './paymentMethods';
 import { paymentWebhookEndpoints } from './payments';
 import { portEndpoints } from './port';
+import { staffActionEndpoints } from './staffActions';
+import { staffMemberEndpoints } from './staffMembers';
 import { waitlistEndpoints } from './waitlist';
 import { zoneEndpoints } from './zones';
 
 /** Every API route, keyed by operation id. */
 export const allEndpoints = {
+  ...accountEndpoints,
   ...authEndpoints,
   ...bookingEndpoints,
   ...checkoutEndpoints,
@@ -19,6 +23,8 @@ export const allEndpoints = {
   ...paymentMethodEndpoints,
   ...paymentWebhookEndpoints,
   ...portEndpoints,
+  ...staffActionEndpoints,
+  ...staffMemberEndpoints,
   ...waitlistEndpoints,
   ...zoneEndpoints,
 };

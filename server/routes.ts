@@ -7,6 +7,7 @@ import { gateRoutes } from './features/gate/routes';
 import { paymentMethodRoutes } from './features/payment-methods/routes';
 import { paymentWebhookRoutes } from './features/payments/routes';
 import { portRoutes } from './features/port/routes';
+import { staffActionRoutes } from './features/staff-actions/routes';
 import { waitlistRoutes } from './features/waitlist/routes';
 import { zoneRoutes } from './features/zones/routes';
 import type { Route } from './http/route';
@@ -21,6 +22,7 @@ export const allRoutes: Route[] = [
   ...paymentMethodRoutes,
   ...paymentWebhookRoutes,
   ...portRoutes,
+  ...staffActionRoutes,
   ...waitlistRoutes,
   ...zoneRoutes,
 ];

@@ -1,4 +1,5 @@
 import { pruneCodes } from '@/server/features/accounts/codes';
+import { emailChangedJob, sendEmailChangedMail } from '@/server/features/accounts/emailChangedJob';
 import { pruneSessions } from '@/server/features/accounts/sessions';
 import { expireDueRequests } from '@/server/features/approvals/expiry';
 import { cancelUnpaidStays } from '@/server/features/bookings/cancellation';
@@ -21,6 +22,7 @@ import { defineJobHandler, type JobHandler, type Sweep } from './job';
 
 export const jobHandlers: JobHandler[] = [
   defineJobHandler(autoBookJob, autoBookOffer),
+  defineJobHandler(emailChangedJob, sendEmailChangedMail),
   defineJobHandler(reconcilePaymentJob, reconcilePayment),
   defineJobHandler(removeMethodJob, removeUnusedMethod),
   defineJobHandler(sendRefundJob, sendRefund),

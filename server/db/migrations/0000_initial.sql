@@ -393,6 +393,7 @@ CREATE INDEX "payments_due" ON "payments" USING btree ("next_check_at") WHERE "p
 CREATE INDEX "refunds_payment" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_user_issued" ON "refunds" USING btree ("user_id","issued_at");--> statement-breakpoint
 CREATE INDEX "refunds_due" ON "refunds" USING btree ("next_check_at") WHERE "refunds"."next_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "staff_actions_subject" ON "staff_actions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "terminal_readings_observed_at" ON "terminal_readings" USING btree ("observed_at");--> statement-breakpoint
 CREATE INDEX "vessel_calls_last_event" ON "vessel_calls" USING btree (greatest("eta", "etd", "ata"));--> statement-breakpoint
 CREATE INDEX "vessel_calls_observed_at" ON "vessel_calls" USING btree ("observed_at");--> statement-breakpoint

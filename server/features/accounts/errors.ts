@@ -13,3 +13,7 @@ export function createEmailTakenError(): ApiError {
 export function createIncorrectCodeError(): ApiError {
   return createValidationError({ code: 'incorrect_code' });
 }
+
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('unauthenticated', 'The account has been deleted');
+}

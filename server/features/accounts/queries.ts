@@ -1,7 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Queryable, Transaction } from '@/server/db/connection';
-import { ApiError } from '@/server/http/ApiError';
+import { lockUser } from '@/server/db/locks';
+import { createAccountDeletedError } from './errors';
 import { users, type UserRow } from './tables';
 
 export async function findUserByEmail(db: Queryable, email: string): Promise<UserRow | undefined> {
@@ -18,17 +19,23 @@ export async function lockUserByEmail(
   return user;
 }
 
+function matchActiveUser(userId: string) {
+  return and(eq(users.id, userId), isNull(users.deletedAt));
+}
+
+/** `lockUser` for a request that adds to the account, which must not follow its deletion. */
+export async function lockActiveUser(tx: Transaction, userId: string): Promise<void> {
+  await lockUser(tx, userId);
+  if ((await tx.$count(users, matchActiveUser(userId))) === 0) throw createAccountDeletedError();
+}
+
 /** Throws a 401 when the account was deleted after the request was authorized. */
 export async function updateUser(
   db: Queryable,
   userId: string,
   fields: PgUpdateSetSource<typeof users>,
 ): Promise<UserRow> {
-  const [user] = await db
-    .update(users)
-    .set(fields)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .returning();
-  if (!user) throw new ApiError('unauthenticated', 'The account has been deleted');
+  const [user] = await db.update(users).set(fields).where(matchActiveUser(userId)).returning();
+  if (!user) throw createAccountDeletedError();
   return user;
 }

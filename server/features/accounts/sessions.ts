@@ -62,6 +62,10 @@ export async function renewSession(context: SessionContext, session: Session): P
   return signToken(context, session, now);
 }
 
+export async function isSessionOpen(db: Queryable, sessionId: string): Promise<boolean> {
+  return (await db.$count(sessions, eq(sessions.id, sessionId))) > 0;
+}
+
 export async function endSession(db: Queryable, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 }

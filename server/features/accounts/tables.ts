@@ -5,6 +5,8 @@ import type { EquipmentSize } from '@/contract/primitives';
 import type { Language, NotifyPrefs, Role } from '@/contract/users';
 import { idColumn, instantColumn } from '@/server/db/columns';
 
+export const UNIQUE_EMAIL_CONSTRAINT = 'users_email_unique';
+
 export const users = pgTable(
   'users',
   {
@@ -12,7 +14,7 @@ export const users = pgTable(
     authId: uuid().notNull().defaultRandom(),
     name: text().notNull(),
     /** Null once the account is deleted. */
-    email: text().unique(),
+    email: text().unique(UNIQUE_EMAIL_CONSTRAINT),
     phone: text().notNull(),
     company: text().notNull(),
     role: text().$type<Role>().notNull(),
@@ -37,6 +39,9 @@ export const users = pgTable(
   ],
 );
 export type UserRow = typeof users.$inferSelect;
+
+// A literal value, so that the planner can match the partial index above.
+export const isStaffUser = sql`${users.role} = 'staff'`;
 
 export const sessions = pgTable(
   'sessions',

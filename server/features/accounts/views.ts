@@ -1,4 +1,5 @@
 import type { Profile } from '@/contract/auth';
+import type { StaffMember } from '@/contract/staffMembers';
 import type { User } from '@/contract/users';
 import type { UserRow } from './tables';
 
@@ -21,4 +22,9 @@ export function toUser(row: UserRow): User {
 
 export function toProfile(row: UserRow): Profile {
   return { ...toUser(row), hasPassword: row.passwordHash !== null };
+}
+
+export function toStaffMember(row: UserRow): StaffMember {
+  const { id, name, email } = toUser(row);
+  return { id, name, email };
 }

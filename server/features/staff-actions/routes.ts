@@ -1,0 +1,9 @@
+import { staffActionEndpoints } from '@/contract/staffActions';
+import { defineRoute } from '@/server/http/route';
+import { listStaffActions } from './listStaffActions';
+
+export const staffActionRoutes = [
+  defineRoute(staffActionEndpoints.listStaffActions, ({ db }, { query }) =>
+    listStaffActions(db, query),
+  ),
+];
