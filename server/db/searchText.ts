@@ -1,7 +1,1 @@
-/** Lower-case letters and digits only, so that a search ignores case, accents and punctuation. */
-export function toSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
+export { toSearchText } from '@/contract/rules/searchText';
