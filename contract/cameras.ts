@@ -9,6 +9,8 @@ export type CameraKind = (typeof CAMERA_KINDS)[number];
 
 export const cameraSchema = z.object({
   id: idSchema,
+  /** The feed's own identifier. */
+  code: z.string(),
   kind: z.enum(CAMERA_KINDS),
   terminalId: idSchema.nullable(),
   name: z.string(),

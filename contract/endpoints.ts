@@ -1,6 +1,7 @@
 import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
 import { bookingEndpoints } from './bookings';
+import { cameraEndpoints } from './cameras';
 import { checkoutEndpoints } from './checkout';
 import { fleetEndpoints } from './fleet';
 import { lotEndpoints } from './lot';
@@ -9,7 +10,11 @@ import { paymentWebhookEndpoints } from './payments';
 import { portEndpoints } from './port';
 import { staffActionEndpoints } from './staffActions';
 import { staffMemberEndpoints } from './staffMembers';
+import { terminalEndpoints } from './terminals';
+import { trafficEndpoints } from './traffic';
+import { vesselEndpoints } from './vessels';
 import { waitlistEndpoints } from './waitlist';
+import { weatherEndpoints } from './weather';
 import { zoneEndpoints } from './zones';
 
 /** Every API route, keyed by operation id. */
@@ -17,6 +22,7 @@ export const allEndpoints = {
   ...accountEndpoints,
   ...authEndpoints,
   ...bookingEndpoints,
+  ...cameraEndpoints,
   ...checkoutEndpoints,
   ...fleetEndpoints,
   ...lotEndpoints,
@@ -25,6 +31,10 @@ export const allEndpoints = {
   ...portEndpoints,
   ...staffActionEndpoints,
   ...staffMemberEndpoints,
+  ...terminalEndpoints,
+  ...trafficEndpoints,
+  ...vesselEndpoints,
   ...waitlistEndpoints,
+  ...weatherEndpoints,
   ...zoneEndpoints,
 };

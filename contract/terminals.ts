@@ -37,7 +37,7 @@ const noticeSchema = z.object({
   text: z.string(),
   /** The same in Spanish; `text` is shown when this is empty. */
   textEs: z.string(),
-  /** Overrides the computed status until `expiresAt`. */
+  /** Overrides the measured status during gate hours, until `expiresAt`. */
   status: statusSchema.nullable(),
   expiresAt: instantSchema,
 });

@@ -1,6 +1,7 @@
 import { accountRoutes } from './features/accounts/routes';
 import { approvalRoutes } from './features/approvals/routes';
 import { bookingRoutes } from './features/bookings/routes';
+import { cameraRoutes } from './features/cameras/routes';
 import { checkoutRoutes } from './features/checkout/routes';
 import { fleetRoutes } from './features/fleet/routes';
 import { gateRoutes } from './features/gate/routes';
@@ -8,7 +9,11 @@ import { paymentMethodRoutes } from './features/payment-methods/routes';
 import { paymentWebhookRoutes } from './features/payments/routes';
 import { portRoutes } from './features/port/routes';
 import { staffActionRoutes } from './features/staff-actions/routes';
+import { terminalRoutes } from './features/terminals/routes';
+import { trafficRoutes } from './features/traffic/routes';
+import { vesselRoutes } from './features/vessels/routes';
 import { waitlistRoutes } from './features/waitlist/routes';
+import { weatherRoutes } from './features/weather/routes';
 import { zoneRoutes } from './features/zones/routes';
 import type { Route } from './http/route';
 
@@ -16,6 +21,7 @@ export const allRoutes: Route[] = [
   ...accountRoutes,
   ...approvalRoutes,
   ...bookingRoutes,
+  ...cameraRoutes,
   ...checkoutRoutes,
   ...fleetRoutes,
   ...gateRoutes,
@@ -23,6 +29,10 @@ export const allRoutes: Route[] = [
   ...paymentWebhookRoutes,
   ...portRoutes,
   ...staffActionRoutes,
+  ...terminalRoutes,
+  ...trafficRoutes,
+  ...vesselRoutes,
   ...waitlistRoutes,
+  ...weatherRoutes,
   ...zoneRoutes,
 ];

@@ -21,9 +21,8 @@ export const vesselCalls = pgTable(
     etd: instantColumn(),
     ata: instantColumn(),
     atd: instantColumn(),
-    /** Whether the feed has an `ata` field, even an empty one. If not, `eta` substitutes for it. */
+    /** Whether the feed has the field, even empty. With neither, estimates count as actuals. */
     hasAtaField: boolean().notNull(),
-    /** Whether the feed has an `atd` field, even an empty one. If not, `etd` substitutes for it. */
     hasAtdField: boolean().notNull(),
     /** When a delivery last included this call, changed or not. Staleness is measured from it. */
     observedAt: instantColumn().notNull(),

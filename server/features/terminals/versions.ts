@@ -1,0 +1,47 @@
+import { eq, sql } from 'drizzle-orm';
+import { MINUTE_MS } from '@/contract/rules/portTime';
+import type { Queryable } from '@/server/db/connection';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
+import { requireFound } from '@/server/http/ApiError';
+import { cameras, cameraSnapshots } from '../cameras/tables';
+import { terminals } from './tables';
+
+// xmin is the transaction that last wrote a row, so it changes with each edit from any process.
+// New readings change it through incrementReadingsRevision.
+const terminalVersion = sql`concat(
+  ${terminals.id}, ${terminals}.xmin, ${terminals.noticeExpiresAt} > ${sql.placeholder('now')})`;
+
+const listVersionQuery = definePreparedQuery('terminal_list_version', (db) =>
+  db.select({ version: sql<string | null>`string_agg(${terminalVersion}, ',')` }).from(terminals),
+);
+
+const detailVersionQuery = definePreparedQuery('terminal_detail_version', (db) =>
+  db
+    .select({
+      version: sql<string | null>`string_agg(
+        concat_ws(':', ${terminalVersion}, ${cameras}.xmin, ${cameraSnapshots}.xmin), ',')`,
+    })
+    .from(terminals)
+    .leftJoin(cameras, eq(cameras.terminalId, terminals.id))
+    .leftJoin(cameraSnapshots, eq(cameraSnapshots.cameraId, cameras.id))
+    .where(eq(terminals.id, sql.placeholder('terminalId'))),
+);
+
+/** Apart from the expiry of a notice, a response depends on the time only to the minute. */
+export function getMinuteStart(now: Date): Date {
+  return new Date(now.getTime() - (now.getTime() % MINUTE_MS));
+}
+
+export async function getListVersion(db: Queryable, now: Date): Promise<string> {
+  const [row] = await listVersionQuery(db).execute({ now });
+  return `${getMinuteStart(now).getTime()}:${row?.version}`;
+}
+
+export async function getDetailVersion(
+  db: Queryable,
+  terminalId: string,
+  now: Date,
+): Promise<string> {
+  const [row] = await detailVersionQuery(db).execute({ terminalId, now });
+  return `${getMinuteStart(now).getTime()}:${requireFound(row?.version, 'Terminal')}`;
+}
