@@ -72,6 +72,7 @@ function findBestStart(hours: readonly ForecastHour[]): string | null {
 export function buildForecast(
   history: readonly HourlyTotal[],
   openWindows: readonly TimeWindow[],
+  now: Date,
   timeZone: string,
 ): Forecast {
   const samples = history.map(({ hourStart, totalMin }) => ({
@@ -81,7 +82,8 @@ export function buildForecast(
   const hours = listOpenHourStarts(openWindows, timeZone).map((start) => {
     const totals = selectSortedTotals(samples, start, timeZone);
     return {
-      start: start.toISOString(),
+      // The current hour keeps one start, so that the response does not change each minute.
+      start: (start > now ? start : getPortHourStart(now, timeZone)).toISOString(),
       typicalMin: getPercentile(totals, 50),
       slowMin: getPercentile(totals, 90),
     };

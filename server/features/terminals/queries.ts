@@ -110,6 +110,7 @@ export async function getTerminalDetail(
     listCameras(db, { terminalId }),
   ]);
   const { terminals: terminal, reading } = requireFound(row, 'Terminal');
+  const openWindows = listTerminalOpenWindows(terminal, now, timeZone);
   return {
     ...toTerminal(terminal, reading, now, timeZone),
     lat: terminal.lat,
@@ -119,6 +120,6 @@ export async function getTerminalDetail(
     severeAboveMin: terminal.severeAboveMin,
     samples,
     cameras,
-    forecast: buildForecast(history, listTerminalOpenWindows(terminal, now, timeZone), timeZone),
+    forecast: buildForecast(history, openWindows, now, timeZone),
   };
 }
