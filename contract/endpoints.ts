@@ -13,6 +13,8 @@ import { staffMemberEndpoints } from './staffMembers';
 import { terminalEndpoints } from './terminals';
 import { trafficEndpoints } from './traffic';
 import { vesselEndpoints } from './vessels';
+import { receiptEndpoints } from './receipts';
+import { statementEndpoints } from './statements';
 import { waitlistEndpoints } from './waitlist';
 import { weatherEndpoints } from './weather';
 import { zoneEndpoints } from './zones';
@@ -34,6 +36,8 @@ export const allEndpoints = {
   ...terminalEndpoints,
   ...trafficEndpoints,
   ...vesselEndpoints,
+  ...receiptEndpoints,
+  ...statementEndpoints,
   ...waitlistEndpoints,
   ...weatherEndpoints,
   ...zoneEndpoints,

@@ -12,6 +12,8 @@ import { staffActionRoutes } from './features/staff-actions/routes';
 import { terminalRoutes } from './features/terminals/routes';
 import { trafficRoutes } from './features/traffic/routes';
 import { vesselRoutes } from './features/vessels/routes';
+import { receiptRoutes } from './features/receipts/routes';
+import { statementRoutes } from './features/statements/routes';
 import { waitlistRoutes } from './features/waitlist/routes';
 import { weatherRoutes } from './features/weather/routes';
 import { zoneRoutes } from './features/zones/routes';
@@ -32,6 +34,8 @@ export const allRoutes: Route[] = [
   ...terminalRoutes,
   ...trafficRoutes,
   ...vesselRoutes,
+  ...receiptRoutes,
+  ...statementRoutes,
   ...waitlistRoutes,
   ...weatherRoutes,
   ...zoneRoutes,

@@ -388,6 +388,8 @@ CREATE UNIQUE INDEX "payment_methods_one_default" ON "payment_methods" USING btr
 CREATE INDEX "payment_shares_booking" ON "payment_shares" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "payments_user" ON "payments" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "payments_idempotency_key" ON "payments" USING btree ("user_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "payments_user_charged" ON "payments" USING btree ("user_id","charged_at");--> statement-breakpoint
+CREATE INDEX "payments_user_returned" ON "payments" USING btree ("user_id","returned_at") WHERE "payments"."returned_at" is not null;--> statement-breakpoint
 CREATE INDEX "payments_order" ON "payments" USING btree ("order_no");--> statement-breakpoint
 CREATE INDEX "payments_due" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment" ON "refunds" USING btree ("payment_id");--> statement-breakpoint

@@ -80,6 +80,10 @@ export const payments = pgTable(
   (table) => [
     index('payments_user').on(table.userId, table.sequence),
     index('payments_idempotency_key').on(table.userId, table.idempotencyKey),
+    index('payments_user_charged').on(table.userId, table.chargedAt),
+    index('payments_user_returned')
+      .on(table.userId, table.returnedAt)
+      .where(sql`${table.returnedAt} is not null`),
     index('payments_order').on(table.orderNo),
     index('payments_due')
       .on(table.nextCheckAt)

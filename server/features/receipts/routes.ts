@@ -1,0 +1,32 @@
+import { receiptEndpoints } from '@/contract/receipts';
+import { defineRoute } from '@/server/http/route';
+import { createDownloadLink, verifyDownloadToken } from '../downloads/downloadLinks';
+import { sendFile } from '../downloads/sendFile';
+import { listPayments } from './history';
+import { getReceipt } from './receipt';
+import { buildOwnReceiptPdf } from './receiptAttachment';
+
+const { downloadReceipt } = receiptEndpoints;
+
+export const receiptRoutes = [
+  defineRoute(receiptEndpoints.listPayments, ({ db }, { user, query }) =>
+    listPayments(db, user.id, query),
+  ),
+  defineRoute(receiptEndpoints.getReceipt, (context, { user, params }) =>
+    getReceipt(context, user, params.id),
+  ),
+  defineRoute(receiptEndpoints.getReceiptPdf, async (context, { user, params, httpResponse }) => {
+    sendFile(httpResponse, await buildOwnReceiptPdf(context, user, params.id), 'inline');
+  }),
+  defineRoute(receiptEndpoints.createReceiptLink, async (context, { user, params }) => {
+    const receipt = await getReceipt(context, user, params.id);
+    return createDownloadLink(context, downloadReceipt, {
+      userId: user.id,
+      resourceId: receipt.id,
+    });
+  }),
+  defineRoute(downloadReceipt, async (context, { query, httpResponse }) => {
+    const { user, resourceId } = await verifyDownloadToken(context, downloadReceipt, query.token);
+    sendFile(httpResponse, await buildOwnReceiptPdf(context, user, resourceId), 'inline');
+  }),
+];
