@@ -93,6 +93,7 @@ function buildDraft(
     zoneId: zone.id,
     power: input.power,
     recurrence: input.recurrence,
+    waitlistEntryId: input.waitlistEntryId,
     cancelDeadline: getCancelDeadline(stay.start, zone.cancelWindowHours),
     searchText: `${toSearchText(truck.driverName ?? '')} ${toSearchText(truck.reference ?? '')}`,
     needsStartReminder: stay.start.getTime() - clock.now().getTime() > START_REMINDER_LEAD_MS,
