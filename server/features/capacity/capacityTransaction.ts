@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/contract/rules/portTime';
+import { DAY_MS, type TimeWindow } from '@/contract/rules/portTime';
 import type { StorageContext } from '@/server/context';
 import { lockZoneLedger } from '@/server/db/locks';
 import { getFirstRow } from '@/server/db/rows';
@@ -7,15 +7,15 @@ import { offerFreeSpaces } from '../waitlist/offers';
 import { getZone } from '../zones/queries';
 import { addLedgerDeltas, createZoneFullError } from './ledger';
 import { getOverstayHorizon } from './overstays';
-import { addToCounts } from './quarters';
-import type { CapacityScope, LedgerChange } from './scope';
+import { addToCounts, listPositiveWindows } from './quarters';
+import type { CapacityScope } from './scope';
 import { getPeakUse, loadZoneUsages } from './usage';
 
 /** The ledger's CHECK sees neither overstays nor a size reduced earlier today. */
 async function assertNearTermCapacity(
   { tx, now }: CapacityScope,
   zoneId: string,
-  taken: LedgerChange[],
+  taken: TimeWindow[],
 ): Promise<void> {
   const nearTermEndMs = Math.ceil(getOverstayHorizon(now).getTime() / DAY_MS) * DAY_MS;
   const windows = taken.filter(({ start }) => start.getTime() < nearTermEndMs);
@@ -43,12 +43,7 @@ async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<v
 
   await lockZoneLedger(scope.tx, zoneId);
   if (takesSpace || freesSpace) await addLedgerDeltas(scope.tx, zoneId, deltasByDay);
-  if (takesSpace)
-    await assertNearTermCapacity(
-      scope,
-      zoneId,
-      changes.filter(({ spaces }) => spaces > 0),
-    );
+  if (takesSpace) await assertNearTermCapacity(scope, zoneId, listPositiveWindows(deltasByDay));
   if (freedWindows.length > 0) await offerFreeSpaces(scope, zoneId, freedWindows);
 }
 

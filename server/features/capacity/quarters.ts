@@ -49,3 +49,19 @@ export function addToCounts(
     countsByDay.set(day, counts);
   }
 }
+
+/** Lists the runs of consecutive quarter hours whose count is above zero. */
+export function listPositiveWindows(countsByDay: Map<number, number[]>): TimeWindow[] {
+  const windows: TimeWindow[] = [];
+  for (const [day, counts] of countsByDay) {
+    const toInstant = (index: number) =>
+      new Date((day * QUARTERS_PER_DAY + index) * QUARTER_HOUR_MS);
+    let runStart = 0;
+    for (let index = 0; index <= QUARTERS_PER_DAY; index++) {
+      if ((counts[index] ?? 0) > 0) continue;
+      if (index > runStart) windows.push({ start: toInstant(runStart), end: toInstant(index) });
+      runStart = index + 1;
+    }
+  }
+  return windows;
+}
