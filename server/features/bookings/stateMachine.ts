@@ -1,6 +1,6 @@
 import { clamp } from 'date-fns/clamp';
 import { inArray } from 'drizzle-orm';
-import type { TimelineEvent } from '@/contract/bookings';
+import { BOOKING_STATUSES, type TimelineEvent } from '@/contract/bookings';
 import { ApiError } from '@/server/http/ApiError';
 import { getOverstayWindow } from '../capacity/overstays';
 import type { CapacityScope } from '../capacity/scope';
@@ -10,7 +10,8 @@ import { bookingEvents, bookings, type BookingRow, type StoredStatus } from './t
 
 export type BookingEvent = TimelineEvent | 'released' | 'merged';
 
-const PAID_STATUSES: StoredStatus[] = ['confirmed', 'active', 'completed', 'cancelled'];
+// A debit whose outcome was unknown can be collected after its request expired or was rejected.
+const PAYABLE_STATUSES: StoredStatus[] = [...BOOKING_STATUSES];
 
 /** An event without `to` leaves the status unchanged. */
 const TRANSITIONS: Record<BookingEvent, { from: StoredStatus[]; to?: StoredStatus }> = {
@@ -25,7 +26,7 @@ const TRANSITIONS: Record<BookingEvent, { from: StoredStatus[]; to?: StoredStatu
   payment_failed: { from: ['pending_approval'] },
   started: { from: ['confirmed'], to: 'active' },
   cancelled: { from: ['confirmed'], to: 'cancelled' },
-  cancelled_unpaid: { from: ['confirmed'], to: 'cancelled' },
+  cancelled_unpaid: { from: ['confirmed', 'released'], to: 'cancelled' },
   cancelled_by_staff: { from: ['confirmed', 'active', 'completed'], to: 'cancelled' },
   completed: { from: ['active'], to: 'completed' },
   left_early: { from: ['active'], to: 'completed' },
@@ -33,8 +34,8 @@ const TRANSITIONS: Record<BookingEvent, { from: StoredStatus[]; to?: StoredStatu
   plate_changed: { from: ['held', 'pending_approval', 'confirmed', 'active'] },
   checked_in: { from: ['active'] },
   checked_out: { from: ['active', 'completed', 'cancelled'] },
-  payment_returned: { from: PAID_STATUSES },
-  repaid: { from: ['pending_approval', ...PAID_STATUSES] },
+  payment_returned: { from: PAYABLE_STATUSES },
+  repaid: { from: PAYABLE_STATUSES },
 };
 
 type BookingChanges = Partial<Omit<BookingRow, 'id' | 'status' | 'zoneId'>>;

@@ -14,6 +14,7 @@ import {
   toFullShare,
   type NewShare,
 } from '../payments/records';
+import { isDebtProvisional } from '../payments/refunds';
 import type { PaymentRow } from '../payments/tables';
 import { hashRequest, runAttempt, type Payer } from './attempts';
 import { preparePayment } from './preparePayment';
@@ -72,7 +73,8 @@ export function payAmountDue(
     const shares = await listDueShares(tx, booking);
     const [firstShare] = shares;
     if (!firstShare) throw new ApiError('nothing_owed', 'No payment is due for this booking');
-    if ((await listOrderPayments(tx, booking.orderNo)).some(isPaymentInFlight)) {
+    const orderPayments = await listOrderPayments(tx, booking.orderNo);
+    if (orderPayments.some(isPaymentInFlight) || (await isDebtProvisional(tx, orderPayments))) {
       throw new ApiError('payment_in_progress', 'Another payment for this order is in progress');
     }
 

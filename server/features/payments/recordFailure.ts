@@ -1,15 +1,17 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Refusal } from '@/contract/payments';
 import { DAY_MS, MINUTE_MS } from '@/contract/rules/portTime';
 import { sumRows } from '@/server/db/rows';
 import { notifyOwner, notifyStaffOf } from '../bookings/bookingNotices';
+import type { BookingRecord } from '../bookings/queries';
 import { applyBookingEvent } from '../bookings/stateMachine';
+import { bookings } from '../bookings/tables';
 import type { CapacityScope } from '../capacity/scope';
 import { lockCoveredBookings, releaseHeldBookings } from './coveredBookings';
-import { listShares, updatePayment } from './records';
+import { updatePayment } from './records';
 import { cancelRefund } from './refunds';
 import { prepareRecharge } from './requestPayments';
-import { refunds, type PaymentRow } from './tables';
+import { paymentShares, refunds, type PaymentRow } from './tables';
 
 /** How long a checkout keeps its space while the outcome of its payment is unknown. */
 const CHECKOUT_HOLD_MS = 15 * MINUTE_MS;
@@ -85,7 +87,18 @@ export async function recordRefusal(
   return refused;
 }
 
-/** Records a returned ACH debit. Its bookings stand and become owed. */
+/** A released hold is invisible, so one with a debt becomes a cancelled booking that can be paid. */
+async function recordDebt(scope: CapacityScope, booking: BookingRecord): Promise<void> {
+  const visible =
+    booking.status === 'released'
+      ? await applyBookingEvent(scope, [booking], 'cancelled_unpaid')
+      : [booking];
+  await applyBookingEvent(scope, visible, 'payment_returned', {
+    changes: { owedCents: booking.owedCents },
+  });
+}
+
+/** Records a returned ACH debit. Each share becomes owed, less the refunds that were never issued. */
 export async function recordReturn(
   scope: CapacityScope,
   payment: PaymentRow,
@@ -98,12 +111,15 @@ export async function recordReturn(
     returnedAt: now,
     nextCheckAt: null,
   });
-  const shares = await listShares(tx, payment.id);
-  const shareCents = new Map(shares.map(({ bookingId, amountCents }) => [bookingId, amountCents]));
-  for (const booking of await lockCoveredBookings(scope, payment)) {
-    const owedCents = booking.owedCents + (shareCents.get(booking.id) ?? 0);
-    await applyBookingEvent(scope, [booking], 'payment_returned', { changes: { owedCents } });
-  }
+
+  // Locks the rows in the order that the sweeps use, which the update alone would not.
+  await lockCoveredBookings(scope, payment);
+  await tx
+    .update(bookings)
+    .set({ owedCents: sql`${bookings.owedCents} + ${paymentShares.amountCents}` })
+    .from(paymentShares)
+    .where(and(eq(paymentShares.paymentId, payment.id), eq(paymentShares.bookingId, bookings.id)));
+
   const deferredRefunds = await tx
     .select()
     .from(refunds)
@@ -113,6 +129,7 @@ export async function recordReturn(
   const debtors = (await lockCoveredBookings(scope, payment)).filter(
     ({ owedCents }) => owedCents > 0,
   );
+  for (const booking of debtors) await recordDebt(scope, booking);
   const amountCents = sumRows(debtors, ({ owedCents }) => owedCents);
   await notifyOwner(scope, 'payment_returned', debtors, { amountCents, reason: refusal.reason });
   return returned;

@@ -137,6 +137,16 @@ export async function refundBookings(
   return sumRows(shares, ({ amountCents }) => amountCents);
 }
 
+/** Whether a returned debit has a refund that may still be cancelled, which would reduce the debt. */
+export async function isDebtProvisional(
+  db: Queryable,
+  orderPayments: PaymentRow[],
+): Promise<boolean> {
+  const returnedIds = orderPayments.filter(({ returnedAt }) => returnedAt).map(({ id }) => id);
+  const isPending = and(inArray(refunds.paymentId, returnedIds), eq(refunds.status, 'pending'));
+  return (await db.$count(refunds, isPending)) > 0;
+}
+
 /** Cancels an unpaid refund of a returned debit, and reduces the debt by the same amount. */
 export async function cancelRefund(
   tx: Transaction,
