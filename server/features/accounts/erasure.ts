@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Transaction } from '@/server/db/connection';
 import { bookingEvents, bookings } from '../bookings/tables';
+import { rosterDrivers, rosterTrucks } from '../fleet/tables';
 import { notices } from '../notices/tables';
 import { payments } from '../payments/tables';
 import { staffActions } from '../staff-actions/tables';
@@ -73,7 +74,7 @@ export async function erasePersonalDetails(tx: Transaction, userId: string, now:
   await eraseProfile(tx, userId, now);
   await eraseBookingDetails(tx, userId);
   await erasePaymentDetails(tx, userId);
-  for (const table of [notices, waitlistEntries]) {
+  for (const table of [notices, rosterTrucks, rosterDrivers, waitlistEntries]) {
     await tx.delete(table).where(eq(table.userId, userId));
   }
 }
