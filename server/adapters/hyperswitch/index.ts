@@ -1,0 +1,2 @@
+export { createHyperswitchProcessor } from './processor';
+export { hyperswitchSettingsSchema } from './settings';
