@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Refusal } from '@/contract/payments';
 import { DAY_MS } from '@/contract/rules/portTime';
@@ -42,6 +42,14 @@ export interface FakeProcessor extends PaymentProcessor {
   resolveAchDebits(orderNo: string, outcome: 'settle' | 'return'): Promise<string[]>;
   /** The processor's own record of every payment with an amount. */
   listBookEntries(): Promise<ProcessorBookEntry[]>;
+}
+
+/** One customer's card or account always gets the same reference, as it does at a real vault. */
+function buildMethodRef({ customerId, source }: SetupRequest): string {
+  if (source.type === 'saved') return source.methodRef;
+  const number = source.type === 'card' ? source.card.number : source.bank.accountNumber;
+  const fingerprint = [customerId, source.type, number[0], number.slice(-4)].join();
+  return `pm_${hash('sha256', fingerprint).slice(0, 26)}`;
 }
 
 /** Stores the behavior of a card, never its number. */
@@ -89,13 +97,14 @@ export function createFakeProcessor(pool: Pool, clock: Clock): FakeProcessor {
     const refusal = REFUSALS[behavior];
     const isAch = behavior === 'ach';
     const acceptedStatus = isAch && amountCents > 0 ? 'processing' : cardStatus;
-    const methodRef = request.keepMethod && !refusal ? `pm_${randomUUID()}` : null;
+    const methodRef = request.keepMethod && !refusal ? buildMethodRef(request) : null;
     await pool.query(
       `with payment as (
          insert into dev.processor_payments values ($1, $2, $3, $4, $5, $6, $7, $8)
          on conflict do nothing returning method_ref
        )
-       insert into dev.processor_methods select method_ref, $9 from payment where method_ref is not null`,
+       insert into dev.processor_methods select method_ref, $9 from payment where method_ref is not null
+       on conflict do nothing`,
       [
         paymentId,
         orderNo,
