@@ -5,6 +5,7 @@ import { cameraEndpoints } from './cameras';
 import { checkoutEndpoints } from './checkout';
 import { fleetEndpoints } from './fleet';
 import { lotEndpoints } from './lot';
+import { noticeEndpoints } from './notices';
 import { paymentMethodEndpoints } from './paymentMethods';
 import { paymentWebhookEndpoints } from './payments';
 import { portEndpoints } from './port';
@@ -28,6 +29,7 @@ export const allEndpoints = {
   ...checkoutEndpoints,
   ...fleetEndpoints,
   ...lotEndpoints,
+  ...noticeEndpoints,
   ...paymentMethodEndpoints,
   ...paymentWebhookEndpoints,
   ...portEndpoints,

@@ -5,6 +5,7 @@ import { cameraRoutes } from './features/cameras/routes';
 import { checkoutRoutes } from './features/checkout/routes';
 import { fleetRoutes } from './features/fleet/routes';
 import { gateRoutes } from './features/gate/routes';
+import { noticeRoutes } from './features/notices/routes';
 import { paymentMethodRoutes } from './features/payment-methods/routes';
 import { paymentWebhookRoutes } from './features/payments/routes';
 import { portRoutes } from './features/port/routes';
@@ -27,6 +28,7 @@ export const allRoutes: Route[] = [
   ...checkoutRoutes,
   ...fleetRoutes,
   ...gateRoutes,
+  ...noticeRoutes,
   ...paymentMethodRoutes,
   ...paymentWebhookRoutes,
   ...portRoutes,

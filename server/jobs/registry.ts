@@ -6,6 +6,9 @@ import { cancelUnpaidStays } from '@/server/features/bookings/cancellation';
 import { sendDueReminders } from '@/server/features/bookings/reminders';
 import { completeDueStays, startDueStays } from '@/server/features/bookings/stayLifecycle';
 import { autoBookOffer } from '@/server/features/checkout/autoBook';
+import { emailNotice, pushNotice } from '@/server/features/notices/delivery';
+import { pruneNotices } from '@/server/features/notices/inbox';
+import { emailNoticeJob, pushNoticeJob } from '@/server/features/notices/jobs';
 import {
   reconcilePaymentJob,
   removeMethodJob,
@@ -23,6 +26,8 @@ import { defineJobHandler, type JobHandler, type Sweep } from './job';
 export const jobHandlers: JobHandler[] = [
   defineJobHandler(autoBookJob, autoBookOffer),
   defineJobHandler(emailChangedJob, sendEmailChangedMail),
+  defineJobHandler(emailNoticeJob, emailNotice),
+  defineJobHandler(pushNoticeJob, pushNotice),
   defineJobHandler(reconcilePaymentJob, reconcilePayment),
   defineJobHandler(removeMethodJob, removeUnusedMethod),
   defineJobHandler(sendRefundJob, sendRefund),
@@ -40,4 +45,4 @@ export const dueSweeps: Sweep[] = [
 ];
 
 /** Run hourly. */
-export const pruneSweeps: Sweep[] = [pruneCodes, pruneSessions, pruneRateLimits];
+export const pruneSweeps: Sweep[] = [pruneCodes, pruneNotices, pruneSessions, pruneRateLimits];

@@ -3,11 +3,11 @@ import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, lt } from 'drizzle-orm';
 import { getPortHourStart, toInstant, toPortDate } from '@/contract/rules/portTime';
-import { runQueuedJobs } from '@/dev/server/dueWork';
 import { notices } from '@/server/features/notices/tables';
 import { joinWaitlist } from '@/server/features/waitlist/membership';
 import { DEMO_LOGINS } from '../logins';
 import { DISPATCHER } from './accounts';
+import { runPaymentJobs } from './paymentJobs';
 import { getUserId, getZoneId } from './records';
 import type { SeedContext, SeedStep } from './step';
 import { DEMO_ZONES } from './zones';
@@ -39,7 +39,6 @@ async function markOldNoticesRead(context: SeedContext): Promise<void> {
   }
 }
 
-/** The last step empties the job queue, so that no seeded notice reaches the outbox. */
 export function listFinalSteps(at: Date): SeedStep[] {
-  return [joinWaitlistForTonight, markOldNoticesRead, runQueuedJobs].map((run) => ({ at, run }));
+  return [joinWaitlistForTonight, markOldNoticesRead, runPaymentJobs].map((run) => ({ at, run }));
 }

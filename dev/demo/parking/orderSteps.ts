@@ -1,7 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Booking } from '@/contract/bookings';
-import { runQueuedJobs } from '@/dev/server/dueWork';
 import { getFirstRow } from '@/server/db/rows';
 import { approveRequest, rejectRequest } from '@/server/features/approvals/decisions';
 import { cancelOwnBooking } from '@/server/features/bookings/cancellation';
@@ -11,6 +10,7 @@ import { checkIn, checkOut } from '@/server/features/gate/movements';
 import { queueWebhookChecks } from '@/server/features/payments/recovery';
 import { STAFF } from './accounts';
 import type { DemoOrder } from './orders';
+import { runPaymentJobs } from './paymentJobs';
 import { placeOrder } from './placeOrder';
 import { getUserId } from './records';
 import type { SeedContext, SeedStep } from './step';
@@ -28,7 +28,7 @@ const applyDecision: OrderAction = async (context, bookings, { outcome }) => {
   if (outcome === 'approved') await approveRequest(context, staffId, id);
   if (outcome === 'rejected') await rejectRequest(context, staffId, id, REJECT_REASON);
   if (outcome === 'cancelled') await cancelOwnBooking(context, userId, id, 'one');
-  await runQueuedJobs(context);
+  await runPaymentJobs(context);
 };
 
 const resolveDebit: OrderAction = async (context, bookings, { outcome }) => {
@@ -37,7 +37,7 @@ const resolveDebit: OrderAction = async (context, bookings, { outcome }) => {
     outcome === 'debit_returned' ? 'return' : 'settle',
   );
   for (const paymentId of paymentIds) await queueWebhookChecks(context, { paymentId });
-  await runQueuedJobs(context);
+  await runPaymentJobs(context);
 };
 
 function createGateAction(recordMovement: typeof checkIn): OrderAction {

@@ -24,16 +24,9 @@ function listSteps(seededAt: Date, timeZone: string): SeedStep[] {
   ];
 }
 
-/** A context whose clock reads `now`, and whose e-mail and push messages are discarded. */
 function createSeedContext(context: ServerContext, now: Date): SeedContext {
   const clock = { now: () => now };
-  return {
-    ...context,
-    clock,
-    payments: createFakeProcessor(context.db.$client, clock),
-    mail: { sendMail: () => Promise.resolve() },
-    push: { sendPush: () => Promise.resolve('sent') },
-  };
+  return { ...context, clock, payments: createFakeProcessor(context.db.$client, clock) };
 }
 
 async function runRemainingSteps(context: ServerContext, client: PoolClient): Promise<void> {
