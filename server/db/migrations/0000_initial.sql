@@ -134,7 +134,16 @@ CREATE TABLE "notices" (
 	"user_id" uuid NOT NULL,
 	"payload" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	"emailed_at" timestamp (3) with time zone,
+	"pushed_session_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_devices_session" UNIQUE("session_id")
 );
 --> statement-breakpoint
 CREATE TABLE "payment_methods" (
@@ -351,6 +360,7 @@ ALTER TABLE "roster_drivers" ADD CONSTRAINT "roster_drivers_user_id_users_id_fk"
 ALTER TABLE "roster_trucks" ADD CONSTRAINT "roster_trucks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_trucks" ADD CONSTRAINT "roster_trucks_driver_id_roster_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."roster_drivers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -383,6 +393,8 @@ CREATE UNIQUE INDEX "roster_drivers_user_name" ON "roster_drivers" USING btree (
 CREATE UNIQUE INDEX "roster_trucks_user_plate" ON "roster_trucks" USING btree ("user_id","plate");--> statement-breakpoint
 CREATE INDEX "roster_trucks_driver" ON "roster_trucks" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","sequence") WHERE "notices"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notices_created" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_user_ref" ON "payment_methods" USING btree ("user_id","provider_ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_one_default" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
 CREATE INDEX "payment_shares_booking" ON "payment_shares" USING btree ("booking_id");--> statement-breakpoint
