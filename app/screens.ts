@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+import type { Access } from '@/contract/endpoint';
+import * as auth from '@/src/features/auth';
+import type { ScreenProps, StackParams } from '@/src/navigation/routes';
+
+export type StackScreenName = Exclude<keyof StackParams, 'Tabs'>;
+
+export type StackScreens = {
+  [Name in StackScreenName]: {
+    component: ComponentType<ScreenProps<Name>>;
+    /** The screen's link, with `:name` params. Other params go in the query string. */
+    path: string;
+    access: Access;
+  };
+};
+
+/** The screens that cover the tab bar. */
+export const STACK_SCREENS: StackScreens = {
+  // Sign-in
+  SignIn: { component: auth.SignInScreen, path: 'sign-in', access: 'guest' },
+
+  // Live port
+
+  // Parking
+
+  // Bookings
+
+  // Waitlist and notices
+
+  // Account
+
+  // Payments
+
+  // Fleet
+
+  // Staff
+};

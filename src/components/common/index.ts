@@ -1,0 +1,50 @@
+export { AppText } from './content/AppText';
+export { Badge, CountBadge } from './content/Badge';
+export { Banner } from './content/Banner';
+export { Card } from './content/Card';
+export { DetailRow } from './content/DetailRow';
+export { Icon, type IconName } from './content/Icon';
+export { PortMap, toCoordinateRings } from './content/PortMap';
+export { PortTimeNote } from './content/PortTimeNote';
+export { RemoteImage } from './content/RemoteImage';
+
+export { Button } from './controls/Button';
+export { Checkbox } from './controls/Checkbox';
+export { ChoiceChips, MultiChoiceChips } from './controls/ChoiceChips';
+export { IconButton } from './controls/IconButton';
+export { MenuRow } from './controls/MenuRow';
+export type { Option } from './controls/option';
+export { SegmentedControl } from './controls/SegmentedControl';
+export { SwitchRow } from './controls/SwitchRow';
+export { UnderlineTabs } from './controls/UnderlineTabs';
+
+export { DateField, TimeField } from './fields/DateTimeField';
+export { Field } from './fields/Field';
+export {
+  FormCheckbox,
+  FormChoiceChips,
+  FormDateField,
+  FormMultiChoiceChips,
+  FormSelectField,
+  FormSwitchRow,
+  FormTextField,
+  FormTimeField,
+  useFormField,
+} from './fields/formBindings';
+export { SearchField } from './fields/SearchField';
+export { SelectField } from './fields/SelectField';
+export { SubmitButton } from './fields/SubmitButton';
+export { TextField } from './fields/TextField';
+
+export { FormScroll } from './layout/FormScroll';
+export { QueryList } from './layout/QueryList';
+export { Screen } from './layout/Screen';
+export { ScreenScroll } from './layout/ScreenScroll';
+export { Divider, Section, SectionBand } from './layout/Section';
+
+export { Sheet } from './overlays/Sheet';
+
+export { EmptyState, ErrorState } from './states/EmptyState';
+export { QueryState } from './states/QueryState';
+export { CardSkeletons, Skeleton, Spinner } from './states/Skeleton';
+export { isStale, StaleLabel } from './states/StaleLabel';

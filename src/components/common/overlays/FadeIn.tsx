@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const FADE_DURATION_MS = 160;
+
+export function FadeIn({ style, ...props }: Omit<ViewProps, 'className'>) {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: FADE_DURATION_MS }));
+  }, [opacity]);
+
+  return <Animated.View style={[style, fadeStyle]} {...props} />;
+}

@@ -1,0 +1,2 @@
+export const APP_NAME = 'Drayside';
+export const APP_SCHEME = 'drayside';

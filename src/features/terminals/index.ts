@@ -1,0 +1,1 @@
+export { TerminalsScreen } from './TerminalsScreen';

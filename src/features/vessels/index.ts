@@ -1,0 +1,1 @@
+export { VesselsScreen } from './VesselsScreen';

@@ -1,0 +1,7 @@
+// Each export's name is the first segment of its keys, as in `t('common.cancel')`.
+export { common } from './common';
+export { errors } from './errors';
+export { fieldErrors } from './fieldErrors';
+export { shell } from './shell';
+export { truck } from './truck';
+export { units } from './units';

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Params are flat strings, so that every screen can be restored from its URL.
+
+export type TabParams = {
+  Terminals: undefined;
+  Vessels: undefined;
+  Traffic: undefined;
+  Parking: undefined;
+  Account: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Sign-in
+  /** `next` names the screen to open afterwards, and the other params are passed to it. */
+  SignIn: { next?: string; [param: string]: unknown } | undefined;
+
+  // Live port
+
+  // Parking
+
+  // Bookings
+
+  // Waitlist and notices
+
+  // Account
+
+  // Payments
+
+  // Fleet
+
+  // Staff
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends StackParams {}
+  }
+}
