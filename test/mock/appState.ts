@@ -1,0 +1,11 @@
+export const PERSISTED_STATE_KEY = 'drayside.state';
+
+/** The stored state of an app that was last closed with these values. */
+export function serializeAppState({ user = null, settings = {}, clockOffsetMs = 0 }) {
+  // redux-persist serializes each slice, then the whole.
+  return JSON.stringify({
+    session: JSON.stringify({ user }),
+    settings: JSON.stringify(settings),
+    serverClock: JSON.stringify({ offsetMs: clockOffsetMs }),
+  });
+}

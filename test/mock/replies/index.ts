@@ -1,0 +1,12 @@
+import { bookingReplies } from './bookings';
+import { portReplies } from './port';
+import { waitlistReplies } from './waitlist';
+import { zoneReplies } from './zones';
+
+/** The default response body of each operation. One without an entry answers `not_found`. */
+export const CANNED_REPLIES = {
+  ...bookingReplies,
+  ...portReplies,
+  ...waitlistReplies,
+  ...zoneReplies,
+};

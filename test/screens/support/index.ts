@@ -1,0 +1,3 @@
+export { createMockDevice } from './createMockDevice';
+export { mockApi } from './mockApi';
+export { launchApp, renderApp, renderScreen } from './render';
