@@ -94,8 +94,3 @@ export async function deleteRosterRow(
   );
   requireFound(deleted, 'Roster entry');
 }
-
-export async function deleteRoster(tx: Transaction, userId: string): Promise<void> {
-  await tx.delete(rosterTrucks).where(eq(rosterTrucks.userId, userId));
-  await tx.delete(rosterDrivers).where(eq(rosterDrivers.userId, userId));
-}

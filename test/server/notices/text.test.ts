@@ -50,7 +50,7 @@ test("the processor's reason is in the inbox text but not the push text", () => 
 
 test.each([
   ['en', 'Pier Lot: Tue, Jun 1, 08:00 – 11:00. The offer holds it for you until 12:15.'],
-  ['es', 'Pier Lot: mar 1 jun, 08:00 – 11:00. La oferta se lo aparta hasta las 12:15.'],
+  ['es', 'Pier Lot: mar 1 jun, 08:00 – 11:00. La oferta te lo aparta hasta las 12:15.'],
 ])('an offer in %s gives the stay and the deadline in port time', (language, expected) => {
   expect(renderNotice(WAITLIST_PAYLOAD, language, settings).body).toContain(expected);
 });

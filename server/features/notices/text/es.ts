@@ -1,7 +1,7 @@
 import type { BookingValues, NoticeTemplates } from './templates';
 
 const describeCharge = ({ amount }: BookingValues) => amount && `Total: ${amount}.`;
-const describeRefund = ({ amount }: BookingValues) => amount && `Le reembolsaremos ${amount}.`;
+const describeRefund = ({ amount }: BookingValues) => amount && `Te reembolsaremos ${amount}.`;
 /** One o'clock takes the singular article. */
 const addArticle = (time: string) => `${time.startsWith('01:') ? 'la' : 'las'} ${time}`;
 
@@ -13,7 +13,7 @@ export const spanishTemplates: NoticeTemplates = {
       paymentNote: describeCharge(values),
     }),
     booking_extended: (values) => ({
-      title: 'Estadía extendida',
+      title: 'Estancia extendida',
       body: `${values.plate} puede quedarse en ${values.zone} hasta el ${values.endDateTime}.`,
       paymentNote: describeCharge(values),
     }),
@@ -23,19 +23,19 @@ export const spanishTemplates: NoticeTemplates = {
       paymentNote: describeRefund(values),
     }),
     booking_cancelled_by_staff: (values) => ({
-      title: 'El puerto canceló su reserva',
+      title: 'El puerto canceló tu reserva',
       body: `${values.zone}: ${values.summary}. Motivo: ${values.reason}`,
       paymentNote: describeRefund(values),
     }),
     booking_cancelled_unpaid: (values) => ({
       title: 'Reserva cancelada por falta de pago',
-      body: `${values.zone}: ${values.summary}. Reserve de nuevo si aún necesita el espacio.`,
+      body: `${values.zone}: ${values.summary}. Reserva de nuevo si aún necesitas el espacio.`,
       paymentNote: describeRefund(values),
     }),
     request_received: ({ zone, summary, amount }) => ({
       title: 'Solicitud enviada',
-      body: `${zone}: ${summary}. Le avisaremos cuando el puerto decida.`,
-      paymentNote: amount && `Pagará ${amount} solo si se aprueba.`,
+      body: `${zone}: ${summary}. Te avisaremos cuando el puerto decida.`,
+      paymentNote: amount && `Pagarás ${amount} solo si se aprueba.`,
     }),
     request_approved: (values) => ({
       title: 'Solicitud aprobada',
@@ -45,22 +45,22 @@ export const spanishTemplates: NoticeTemplates = {
     request_rejected: ({ zone, summary, reason }) => ({
       title: 'Solicitud rechazada',
       body: `${zone}: ${summary}. Motivo: ${reason}`,
-      paymentNote: 'No se le cobró nada.',
+      paymentNote: 'No se te cobró nada.',
     }),
     request_expired: ({ zone, summary }) => ({
       title: 'Solicitud vencida',
       body: `${zone}: ${summary}. No se aprobó antes de su inicio.`,
-      paymentNote: 'No se le cobró nada.',
+      paymentNote: 'No se te cobró nada.',
     }),
     request_payment_failed: ({ zone, summary, amount, reason }) => ({
-      title: 'Su solicitud necesita otro método de pago',
-      body: `${zone}: ${summary}. Abra la solicitud en Drayside para elegir uno.`,
+      title: 'Tu solicitud necesita otro método de pago',
+      body: `${zone}: ${summary}. Abre la solicitud en Drayside para elegir uno.`,
       paymentNote: `No pudimos cobrar ${amount}. ${reason}`,
     }),
     payment_returned: ({ zone, summary, amount, reason }) => ({
-      title: 'Por favor, pague de nuevo',
-      body: `${zone}: ${summary}. Si una estadía sigue sin pagar a su inicio, se cancela.`,
-      paymentNote: `Su pago bancario fue devuelto y debe ${amount}. ${reason}`,
+      title: 'Vuelve a pagar',
+      body: `${zone}: ${summary}. Si una estancia sigue sin pagar a su inicio, se cancela.`,
+      paymentNote: `Tu pago bancario fue devuelto y debes ${amount}. ${reason}`,
     }),
     payment_received: (values) => ({
       title: 'Pago recibido',
@@ -68,16 +68,16 @@ export const spanishTemplates: NoticeTemplates = {
       paymentNote: describeCharge(values),
     }),
     stay_started: ({ zone, plate, spaceNo, endDateTime }) => ({
-      title: `Estaciónese en el espacio ${spaceNo}`,
+      title: `Estaciónate en el espacio ${spaceNo}`,
       body: `${plate} tiene el espacio ${spaceNo} en ${zone} hasta el ${endDateTime}.`,
     }),
     stay_starts_soon: ({ zone, summary, startTime }) => ({
-      title: `Su estadía empieza a ${addArticle(startTime)}`,
+      title: `Tu estancia empieza a ${addArticle(startTime)}`,
       body: `${zone}: ${summary}. Recibirá el número de espacio cuando empiece.`,
     }),
     stay_ends_soon: ({ zone, plate, endTime }) => ({
-      title: `Su estadía termina a ${addArticle(endTime)}`,
-      body: `${plate} debe salir de ${zone}. Extienda la estadía si necesita más tiempo.`,
+      title: `Tu estancia termina a ${addArticle(endTime)}`,
+      body: `${plate} debe salir de ${zone}. Extiende la estancia si necesitas más tiempo.`,
     }),
     staff_request_received: ({ zone, summary }) => ({
       title: 'Nueva solicitud por revisar',
@@ -90,34 +90,34 @@ export const spanishTemplates: NoticeTemplates = {
     }),
     staff_no_space_number: ({ zone, plate, startTime }) => ({
       title: `No hay espacio para ${plate}`,
-      body: `Su estadía en ${zone} empezó a ${addArticle(startTime)} con todos los espacios ocupados. Libere uno, o cancele y reembolse la reserva.`,
+      body: `Su estancia en ${zone} empezó a ${addArticle(startTime)} con todos los espacios ocupados. Libera uno, o cancela y reembolsa la reserva.`,
     }),
   },
   waitlist: {
     waitlist_offer: ({ zone, stay, expiryTime }) => ({
       title: 'Se liberó un espacio',
-      body: `${zone}: ${stay}. La oferta se lo aparta hasta ${addArticle(expiryTime)}. Resérvelo en Drayside.`,
+      body: `${zone}: ${stay}. La oferta te lo aparta hasta ${addArticle(expiryTime)}. Resérvalo en Drayside.`,
     }),
     waitlist_expired: ({ zone, stay }) =>
       zone
         ? {
             title: 'Oferta vencida',
-            body: `${zone}: ${stay}. El espacio ya no está apartado para usted.`,
+            body: `${zone}: ${stay}. El espacio ya no está apartado para ti.`,
           }
         : {
             title: 'No se liberó ningún espacio',
-            body: `Terminó su espera para el ${stay}. Pruebe otra zona u otro horario.`,
+            body: `Terminó tu espera para el ${stay}. Prueba otra zona u otro horario.`,
           },
     auto_book_failed: ({ zone, stay, expiryTime }) => ({
-      title: 'No pudimos reservar por usted',
-      body: `${zone}: ${stay}. El espacio sigue apartado hasta ${addArticle(expiryTime)}; aún puede reservarlo en Drayside.`,
+      title: 'No pudimos reservar por ti',
+      body: `${zone}: ${stay}. El espacio sigue apartado hasta ${addArticle(expiryTime)}; aún puedes reservarlo en Drayside.`,
     }),
   },
   summarizeGroup: (bookingCount, firstStart) => `${bookingCount} reservas desde el ${firstStart}`,
   email: {
-    formatOrderLine: (orderNo) => `Número de orden: ${orderNo}`,
+    formatOrderLine: (orderNo) => `Número de pedido: ${orderNo}`,
     formatFooter: (portName, supportEmail) =>
-      `Drayside, ${portName}\nTodas las horas son del puerto. Elija sus avisos en los ajustes de la app.\nPreguntas: ${supportEmail}`,
-    receiptLine: 'Adjuntamos su recibo.',
+      `Drayside, ${portName}\nTodas las horas son del puerto. Elige tus avisos en los ajustes de la app.\nPreguntas: ${supportEmail}`,
+    receiptLine: 'Adjuntamos tu recibo.',
   },
 };
