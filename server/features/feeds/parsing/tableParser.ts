@@ -1,0 +1,122 @@
+import { finished } from 'node:stream/promises';
+import { parse, type Options } from 'csv-parse';
+import { parse as parseSync } from 'csv-parse/sync';
+import {
+  describeMissingFields,
+  matchColumns,
+  pickValues,
+  type ColumnIndexes,
+  type RawRow,
+  type RowLayout,
+  type RowParser,
+} from './columns';
+import { createFileError } from './errors';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_ROWS_TO_HEADER = 30;
+const LINE_BREAK_PATTERN = /\r\n|\n|\r/g;
+
+export const EXTRA_CELLS_PROBLEM =
+  'the row has more cells than the header, so an unquoted separator may have shifted its columns';
+
+const CSV_OPTIONS = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  skip_empty_lines: true,
+  skip_records_with_error: true,
+  // With rtrim too, text after a closing quote would be a fatal error.
+  ltrim: true,
+} satisfies Options;
+
+interface Header {
+  delimiter: string;
+  /** The position among non-empty lines, from 1. */
+  recordNumber: number;
+  cells: string[];
+  indexes: ColumnIndexes;
+}
+
+/** csv-parse keeps the quotes of a cell whose closing quote is followed by a space. */
+function unquoteCell(cell: string): string {
+  return cell.replace(/^"([^"]*)" +$/, '$1');
+}
+
+/** The header is the row, under any delimiter, that names the most fields. */
+function findHeader(firstChunk: Buffer, layout: RowLayout): Header {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    parseSync(firstChunk, { ...CSV_OPTIONS, delimiter, to: MAX_ROWS_TO_HEADER }).map(
+      (cells, index) => ({
+        delimiter,
+        recordNumber: index + 1,
+        cells,
+        labelCount: cells.filter((cell) => /^\p{L}/u.test(cell)).length,
+        ...matchColumns(cells, layout),
+      }),
+    ),
+  );
+  const [header] = candidates.sort(
+    (a, b) => b.indexes.size - a.indexes.size || b.labelCount - a.labelCount,
+  );
+  if (!header || (header.indexes.size === 0 && firstChunk.includes('\0\0'))) {
+    throw createFileError('The file is neither a table nor JSON. Save a spreadsheet as CSV.');
+  }
+  if (header.ambiguity) throw createFileError(header.ambiguity);
+  const mappedFields = Object.keys(layout.columns).map((field) => [field]);
+  const expectedFields = [...layout.requiredFields, ...mappedFields];
+  const problem = describeMissingFields(expectedFields, layout, header.cells, header.indexes);
+  if (problem) throw createFileError(`The header is ${problem}.`);
+  return header;
+}
+
+export function createTableParser(
+  firstChunk: Buffer,
+  layout: RowLayout,
+  onRow: (row: RawRow) => void,
+): RowParser {
+  const header = findHeader(firstChunk, layout);
+  const width = header.cells.findLastIndex((cell) => cell !== '') + 1;
+  // Extra cells can come from an unused column after all the used ones, which does no harm. When
+  // the last column is used, there is no such column.
+  const usesLastColumn = [...header.indexes.values()].flat().includes(width - 1);
+  let rowCount = 0;
+  // csv-parse's own line count is that of a record's end, and counts a quoted CRLF twice.
+  let recordLineCount = 0;
+
+  function handleRecord(cells: string[]): null {
+    const line = recordLineCount + parser.info.empty_lines + 1;
+    const text = cells.join('');
+    recordLineCount += 1 + (text.match(LINE_BREAK_PATTERN)?.length ?? 0);
+    rowCount += 1;
+    if (rowCount <= header.recordNumber || text.trim() === '') return null;
+    const isShifted = usesLastColumn && cells.slice(width).some((cell) => cell !== '');
+    onRow({
+      location: { line },
+      values: pickValues(text.includes('"') ? cells.map(unquoteCell) : cells, header.indexes),
+      problem: isShifted ? EXTRA_CELLS_PROBLEM : undefined,
+      hasExtraCells: cells.length > header.cells.length,
+    });
+    return null;
+  }
+
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter: header.delimiter,
+    on_record: handleRecord,
+    on_skip: () => {
+      onRow({
+        location: { line: recordLineCount + parser.info.empty_lines + 1 },
+        values: {},
+        problem: 'a quote is never closed, so the rest of the file was not read',
+      });
+      return undefined;
+    },
+  }).resume();
+
+  return {
+    write: (chunk) => new Promise((resolve) => parser.write(chunk, () => resolve())),
+    end: () => finished(parser.end()),
+    getRowCount: () => rowCount,
+  };
+}
