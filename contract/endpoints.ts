@@ -3,6 +3,7 @@ import { authEndpoints } from './auth';
 import { bookingEndpoints } from './bookings';
 import { cameraEndpoints } from './cameras';
 import { checkoutEndpoints } from './checkout';
+import { feedEndpoints } from './feeds';
 import { fleetEndpoints } from './fleet';
 import { lotEndpoints } from './lot';
 import { noticeEndpoints } from './notices';
@@ -27,6 +28,7 @@ export const allEndpoints = {
   ...bookingEndpoints,
   ...cameraEndpoints,
   ...checkoutEndpoints,
+  ...feedEndpoints,
   ...fleetEndpoints,
   ...lotEndpoints,
   ...noticeEndpoints,

@@ -3,6 +3,7 @@ import { approvalRoutes } from './features/approvals/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { cameraRoutes } from './features/cameras/routes';
 import { checkoutRoutes } from './features/checkout/routes';
+import { feedRoutes } from './features/feeds/routes';
 import { fleetRoutes } from './features/fleet/routes';
 import { gateRoutes } from './features/gate/routes';
 import { noticeRoutes } from './features/notices/routes';
@@ -26,6 +27,7 @@ export const allRoutes: Route[] = [
   ...bookingRoutes,
   ...cameraRoutes,
   ...checkoutRoutes,
+  ...feedRoutes,
   ...fleetRoutes,
   ...gateRoutes,
   ...noticeRoutes,

@@ -6,6 +6,7 @@ import { cancelUnpaidStays } from '@/server/features/bookings/cancellation';
 import { sendDueReminders } from '@/server/features/bookings/reminders';
 import { completeDueStays, startDueStays } from '@/server/features/bookings/stayLifecycle';
 import { autoBookOffer } from '@/server/features/checkout/autoBook';
+import { pruneFeedData } from '@/server/features/feeds/prune';
 import { emailNotice, pushNotice } from '@/server/features/notices/delivery';
 import { pruneNotices } from '@/server/features/notices/inbox';
 import { emailNoticeJob, pushNoticeJob } from '@/server/features/notices/jobs';
@@ -45,4 +46,10 @@ export const dueSweeps: Sweep[] = [
 ];
 
 /** Run hourly. */
-export const pruneSweeps: Sweep[] = [pruneCodes, pruneNotices, pruneSessions, pruneRateLimits];
+export const pruneSweeps: Sweep[] = [
+  pruneFeedData,
+  pruneCodes,
+  pruneNotices,
+  pruneSessions,
+  pruneRateLimits,
+];

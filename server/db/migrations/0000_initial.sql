@@ -112,6 +112,33 @@ CREATE TABLE "capacity_days" (
 	CONSTRAINT "capacity_days_within_spaces" CHECK ("capacity_days"."peak" <= "capacity_days"."spaces")
 );
 --> statement-breakpoint
+CREATE TABLE "feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"key_hash" text,
+	"terminal_id" uuid,
+	"mapping" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	"last_delivery_at" timestamp (3) with time zone,
+	"last_accepted_count" integer DEFAULT 0 NOT NULL,
+	"last_rejected_count" integer DEFAULT 0 NOT NULL,
+	"last_error_at" timestamp (3) with time zone,
+	"last_error_message" text DEFAULT '' NOT NULL,
+	"is_failing" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "feeds_key_hash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "gate_visits" (
+	"terminal_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"joined_at" timestamp (3) with time zone,
+	"gate_in_at" timestamp (3) with time zone NOT NULL,
+	"gate_out_at" timestamp (3) with time zone,
+	CONSTRAINT "gate_visits_terminal_id_gate_in_at_code_pk" PRIMARY KEY("terminal_id","gate_in_at","code")
+);
+--> statement-breakpoint
 CREATE TABLE "roster_drivers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -356,6 +383,8 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_zone_id_zones_id_fk" FOREIGN KEY
 ALTER TABLE "camera_snapshots" ADD CONSTRAINT "camera_snapshots_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cameras" ADD CONSTRAINT "cameras_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capacity_days" ADD CONSTRAINT "capacity_days_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feeds" ADD CONSTRAINT "feeds_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_visits" ADD CONSTRAINT "gate_visits_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_drivers" ADD CONSTRAINT "roster_drivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_trucks" ADD CONSTRAINT "roster_trucks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_trucks" ADD CONSTRAINT "roster_trucks_driver_id_roster_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."roster_drivers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -389,6 +418,7 @@ CREATE INDEX "bookings_on_site" ON "bookings" USING btree ("end") WHERE "booking
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("start","id") WHERE "bookings"."owed_cents" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_space_in_use" ON "bookings" USING btree ("zone_id","space_no") WHERE "bookings"."status" = 'active' or ("bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null);--> statement-breakpoint
 CREATE INDEX "cameras_terminal" ON "cameras" USING btree ("terminal_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "feeds_command_kind" ON "feeds" USING btree ("kind") WHERE "feeds"."key_hash" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "roster_drivers_user_name" ON "roster_drivers" USING btree ("user_id","name_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "roster_trucks_user_plate" ON "roster_trucks" USING btree ("user_id","plate");--> statement-breakpoint
 CREATE INDEX "roster_trucks_driver" ON "roster_trucks" USING btree ("driver_id");--> statement-breakpoint
