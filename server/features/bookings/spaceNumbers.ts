@@ -2,7 +2,7 @@ import { and, eq, gt, isNotNull, lte, or } from 'drizzle-orm';
 import { lockZoneLedger } from '@/server/db/locks';
 import { sumRows } from '@/server/db/rows';
 import type { CapacityScope } from '../capacity/scope';
-import { getZone } from '../zones/queries';
+import { lockZone } from '../zones/queries';
 import { zoneClosures } from '../zones/tables';
 import { bookings, isOnSite } from './tables';
 
@@ -14,8 +14,8 @@ export async function lockFreeSpaceNumbers(
   { tx, now }: CapacityScope,
   zoneId: string,
 ): Promise<number[]> {
+  const zone = await lockZone(tx, zoneId);
   await lockZoneLedger(tx, zoneId);
-  const zone = await getZone(tx, zoneId);
   const occupants = await tx
     .select({ spaceNo: bookings.spaceNo })
     .from(bookings)

@@ -4,7 +4,7 @@ import { lockZoneLedger } from '@/server/db/locks';
 import { getFirstRow } from '@/server/db/rows';
 import { runTransaction } from '@/server/db/transaction';
 import { offerFreeSpaces } from '../waitlist/offers';
-import { getZone } from '../zones/queries';
+import { getZone, lockZone } from '../zones/queries';
 import { addLedgerDeltas, createZoneFullError } from './ledger';
 import { getOverstayHorizon } from './overstays';
 import { addToCounts, listPositiveWindows } from './quarters';
@@ -41,6 +41,8 @@ async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<v
   ];
   if (!takesSpace && freedWindows.length === 0) return;
 
+  // Work that takes a space has already locked the zone.
+  if (!takesSpace) await lockZone(scope.tx, zoneId);
   await lockZoneLedger(scope.tx, zoneId);
   if (takesSpace || freesSpace) await addLedgerDeltas(scope.tx, zoneId, deltasByDay);
   if (takesSpace) await assertNearTermCapacity(scope, zoneId, listPositiveWindows(deltasByDay));

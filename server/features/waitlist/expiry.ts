@@ -1,4 +1,4 @@
-import { and, eq, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
 import type { StorageContext } from '@/server/context';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
@@ -41,18 +41,26 @@ export function expireDueEntries(context: StorageContext): Promise<number> {
 
 /** Expires the entries tied to `zone` that it can no longer serve after an edit. */
 export async function expireMismatchedEntries(scope: CapacityScope, zone: ZoneRow): Promise<void> {
-  const entries = await scope.tx
+  const { tx, now } = scope;
+  const isTiedToZone = and(
+    isOpenEntry,
+    or(eq(waitlistEntries.zoneId, zone.id), eq(waitlistEntries.offeredZoneId, zone.id)),
+  );
+  const entries = await tx.select().from(waitlistEntries).where(isTiedToZone);
+  const mismatchedIds = entries
+    .filter((entry) => findZoneMismatch(zone, entry, now))
+    .map(({ id }) => id);
+  // Ending an offer locks its entry and then waits for the zone, so no other entry is locked here.
+  const mismatched = await tx
     .select()
     .from(waitlistEntries)
     .where(
       and(
-        isOpenEntry,
-        or(eq(waitlistEntries.zoneId, zone.id), eq(waitlistEntries.offeredZoneId, zone.id)),
+        isTiedToZone,
+        inArray(waitlistEntries.id, mismatchedIds),
+        gt(waitlistEntries.expiresAt, now),
       ),
     )
     .for('update');
-  await expireEntries(
-    scope,
-    entries.filter((entry) => findZoneMismatch(zone, entry, scope.now)),
-  );
+  await expireEntries(scope, mismatched);
 }

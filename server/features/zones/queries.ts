@@ -31,8 +31,17 @@ const selectZoneForKeyShare = definePreparedQuery('select_zone_for_key_share', (
     .for('key share'),
 );
 
-/** Reads a zone that is not retired, and blocks edits to it until `tx` ends. */
-export async function lockOpenZone(tx: Transaction, zoneId: string): Promise<ZoneRow> {
+/**
+ * Reads a zone and blocks edits to it until `tx` ends. Call it before `lockZoneLedger`: an edit
+ * locks in that order, and a foreign key check would otherwise take this lock second.
+ */
+export async function lockZone(tx: Transaction, zoneId: string): Promise<ZoneRow> {
   const [zone] = await selectZoneForKeyShare(tx).execute({ zoneId });
-  return requireFound(zone?.retiredAt ? undefined : zone, 'Zone');
+  return requireFound(zone, 'Zone');
+}
+
+/** `lockZone` for a zone that is not retired. */
+export async function lockOpenZone(tx: Transaction, zoneId: string): Promise<ZoneRow> {
+  const zone = await lockZone(tx, zoneId);
+  return requireFound(zone.retiredAt ? undefined : zone, 'Zone');
 }
