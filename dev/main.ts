@@ -6,6 +6,7 @@ import { OperatorError } from '@/server/OperatorError';
 import { runEntryPoint, waitForShutdownSignal } from '@/server/runEntryPoint';
 import { readSettings } from '@/server/settings';
 import { printBanner } from './banner';
+import { runDemoFeeds, updateDemoFeeds } from './demo/feeds/demoFeeds';
 import { seedParking } from './demo/parking/seedParking';
 import { assertAppPortFree, startExpoServer } from './expoServer';
 import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from './server/databases';
@@ -39,13 +40,19 @@ runEntryPoint(async () => {
     logger: createLogger(LOG_LEVEL),
     environment: process.env,
     runsBackgroundWork: true,
-    seed: seedParking,
+    seed: async (context) => {
+      await Promise.all([seedParking(context), updateDemoFeeds(context)]);
+    },
   });
+  const feedController = new AbortController();
+  const demoFeeds = runDemoFeeds(server.context, feedController.signal);
   const expo = target === 'api' ? undefined : startExpoServer(target, APP_PORT, server.url);
   const expoExit = expo && once(expo, 'exit');
   printBanner(server, target === 'web' ? `http://localhost:${APP_PORT}` : undefined);
 
   await Promise.race([waitForShutdownSignal(), ...(expoExit ? [expoExit] : [])]);
   expo?.kill('SIGINT');
+  feedController.abort();
+  await demoFeeds;
   await Promise.all([server.stop(), expoExit]);
 });
