@@ -8,7 +8,7 @@ import { findChromium } from './chromium';
 async function exportWebApp(): Promise<string> {
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', 'dev/web', '--platform', 'web', '--no-minify'],
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', 'dev/web'],
     { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
   return 'dev/web/dist';
