@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { Access } from '@/contract/endpoint';
 import * as auth from '@/src/features/auth';
+import * as fleet from '@/src/features/fleet';
+import * as notices from '@/src/features/notices';
 import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 
 export type StackScreenName = Exclude<keyof StackParams, 'Tabs'>;
@@ -26,12 +28,14 @@ export const STACK_SCREENS: StackScreens = {
   // Bookings
 
   // Waitlist and notices
+  Inbox: { component: notices.InboxScreen, path: 'notices', access: 'user' },
 
   // Account
 
   // Payments
 
   // Fleet
+  FleetRoster: { component: fleet.FleetRosterScreen, path: 'fleet', access: 'dispatcher' },
 
   // Staff
 };

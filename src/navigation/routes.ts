@@ -25,12 +25,14 @@ export type StackParams = {
   // Bookings
 
   // Waitlist and notices
+  Inbox: undefined;
 
   // Account
 
   // Payments
 
   // Fleet
+  FleetRoster: undefined;
 
   // Staff
 };

@@ -2,6 +2,8 @@
 export { common } from './common';
 export { errors } from './errors';
 export { fieldErrors } from './fieldErrors';
+export { fleet } from './fleet';
+export { notices } from './notices';
 export { shell } from './shell';
 export { truck } from './truck';
 export { units } from './units';

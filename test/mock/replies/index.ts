@@ -1,4 +1,6 @@
 import { bookingReplies } from './bookings';
+import { fleetReplies } from './fleet';
+import { noticeReplies } from './notices';
 import { portReplies } from './port';
 import { waitlistReplies } from './waitlist';
 import { zoneReplies } from './zones';
@@ -6,6 +8,8 @@ import { zoneReplies } from './zones';
 /** The default response body of each operation. One without an entry answers `not_found`. */
 export const CANNED_REPLIES = {
   ...bookingReplies,
+  ...fleetReplies,
+  ...noticeReplies,
   ...portReplies,
   ...waitlistReplies,
   ...zoneReplies,

@@ -1,0 +1,3 @@
+export { FleetTruckPicker } from './picker/FleetTruckPicker';
+export type { FleetTruck } from './picker/selection';
+export { FleetRosterScreen } from './roster/FleetRosterScreen';
