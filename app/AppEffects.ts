@@ -1,9 +1,11 @@
 import { useNoticeEffects } from '@/src/features/notices';
+import { useTokenRenewal } from '@/src/features/auth';
 import { useAccessErrors } from '@/src/navigation/useAccessErrors';
 
 /** Runs the app-wide hooks. It mounts once the session has loaded and the navigator is ready. */
 export function AppEffects(): null {
   useAccessErrors();
   useNoticeEffects();
+  useTokenRenewal();
   return null;
 }

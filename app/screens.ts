@@ -20,6 +20,8 @@ export type StackScreens = {
 export const STACK_SCREENS: StackScreens = {
   // Sign-in
   SignIn: { component: auth.SignInScreen, path: 'sign-in', access: 'guest' },
+  SignUp: { component: auth.SignUpScreen, path: 'sign-up', access: 'guest' },
+  ResetPassword: { component: auth.ResetPasswordScreen, path: 'reset-password', access: 'guest' },
 
   // Live port
 

@@ -17,6 +17,8 @@ export type StackParams = {
   // Sign-in
   /** `next` names the screen to open afterwards, and the other params are passed to it. */
   SignIn: { next?: string; [param: string]: unknown } | undefined;
+  SignUp: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
 
   // Live port
 

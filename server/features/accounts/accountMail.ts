@@ -12,8 +12,8 @@ export function renderCodeMail(language: Language, code: string): MailContent {
       text: `Your Drayside code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. Never share it: port staff will not ask for it.\n\nIf you did not ask for a code, you can ignore this message.`,
     },
     es: {
-      subject: `${code} es su código de Drayside`,
-      text: `Su código de Drayside es ${code}.\n\nSirve una sola vez, durante ${CODE_LIFETIME_MINUTES} minutos. No lo comparta: el personal del puerto nunca se lo pedirá.\n\nSi no pidió un código, puede ignorar este mensaje.`,
+      subject: `${code} es tu código de Drayside`,
+      text: `Tu código de Drayside es ${code}.\n\nSirve una sola vez, durante ${CODE_LIFETIME_MINUTES} minutos. No lo compartas: el personal del puerto nunca te lo pedirá.\n\nSi no pediste un código, puedes ignorar este mensaje.`,
     },
   }[language];
 }
@@ -26,8 +26,8 @@ export function renderEmailChangedMail(language: Language, supportEmail: string)
       text: `Your Drayside account now uses a different e-mail address, and this one no longer signs in.\n\nIf you did not make this change, write to ${supportEmail} right away.`,
     },
     es: {
-      subject: 'Se cambió su correo de Drayside',
-      text: `Su cuenta de Drayside ahora usa otro correo, y este ya no sirve para iniciar sesión.\n\nSi usted no hizo este cambio, escriba de inmediato a ${supportEmail}.`,
+      subject: 'Se cambió tu correo de Drayside',
+      text: `Tu cuenta de Drayside ahora usa otro correo, y este ya no sirve para iniciar sesión.\n\nSi no hiciste este cambio, escribe de inmediato a ${supportEmail}.`,
     },
   }[language];
 }

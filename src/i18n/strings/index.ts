@@ -1,4 +1,5 @@
 // Each export's name is the first segment of its keys, as in `t('common.cancel')`.
+export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';
 export { fieldErrors } from './fieldErrors';

@@ -113,7 +113,7 @@ test('a code is stored only as hashes, and in no job', async () => {
 
 test.each([
   ['en', 'Your Drayside code'],
-  ['es', 'Su código de Drayside'],
+  ['es', 'Tu código de Drayside'],
 ])('the mail in %s has the code as its only long number', async (language, expectedText) => {
   await server.guest.post('/auth/code', { email: EMAIL, language });
 
