@@ -1,5 +1,6 @@
 import { useNoticeEffects } from '@/src/features/notices';
 import { useTokenRenewal } from '@/src/features/auth';
+import { usePaymentRecovery } from '@/src/features/payments';
 import { useAccessErrors } from '@/src/navigation/useAccessErrors';
 
 /** Runs the app-wide hooks. It mounts once the session has loaded and the navigator is ready. */
@@ -7,5 +8,6 @@ export function AppEffects(): null {
   useAccessErrors();
   useNoticeEffects();
   useTokenRenewal();
+  usePaymentRecovery();
   return null;
 }

@@ -5,6 +5,7 @@ export { errors } from './errors';
 export { fieldErrors } from './fieldErrors';
 export { fleet } from './fleet';
 export { notices } from './notices';
+export { payments } from './payments';
 export { shell } from './shell';
 export { truck } from './truck';
 export { units } from './units';

@@ -1,6 +1,7 @@
 import { bookingReplies } from './bookings';
 import { fleetReplies } from './fleet';
 import { noticeReplies } from './notices';
+import { paymentReplies } from './payments';
 import { portReplies } from './port';
 import { waitlistReplies } from './waitlist';
 import { zoneReplies } from './zones';
@@ -10,6 +11,7 @@ export const CANNED_REPLIES = {
   ...bookingReplies,
   ...fleetReplies,
   ...noticeReplies,
+  ...paymentReplies,
   ...portReplies,
   ...waitlistReplies,
   ...zoneReplies,
