@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 import type { Access } from '@/contract/endpoint';
 import * as auth from '@/src/features/auth';
+import * as cameras from '@/src/features/cameras';
+import * as feeds from '@/src/features/feeds';
 import * as fleet from '@/src/features/fleet';
 import * as notices from '@/src/features/notices';
+import * as terminals from '@/src/features/terminals';
 import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 
 export type StackScreenName = Exclude<keyof StackParams, 'Tabs'>;
@@ -24,6 +27,28 @@ export const STACK_SCREENS: StackScreens = {
   ResetPassword: { component: auth.ResetPasswordScreen, path: 'reset-password', access: 'guest' },
 
   // Live port
+  TerminalDetail: {
+    component: terminals.TerminalDetailScreen,
+    path: 'terminals/:terminalId',
+    access: 'guest',
+  },
+  Camera: { component: cameras.CameraScreen, path: 'cameras/:cameraId', access: 'guest' },
+  StaffTerminals: {
+    component: terminals.StaffTerminalsScreen,
+    path: 'staff/terminals',
+    access: 'staff',
+  },
+  TerminalEditor: {
+    component: terminals.TerminalEditorScreen,
+    path: 'staff/terminals/edit',
+    access: 'staff',
+  },
+  TerminalNotice: {
+    component: terminals.TerminalNoticeScreen,
+    path: 'staff/terminals/:terminalId/notice',
+    access: 'staff',
+  },
+  FeedHealth: { component: feeds.FeedHealthScreen, path: 'staff/feeds', access: 'staff' },
 
   // Parking
 

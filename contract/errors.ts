@@ -110,6 +110,7 @@ export const FIELD_ERROR_CODES = [
 
   // Terminals
   'terminal_exists',
+  'invalid_coordinates',
   'thresholds_out_of_order',
   'notice_expiry_out_of_range',
 

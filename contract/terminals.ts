@@ -12,7 +12,7 @@ import {
 } from './primitives';
 
 export const DEFAULT_THRESHOLDS = { busyAboveMin: 60, severeAboveMin: 120 } as const;
-export const MAX_GATE_SHIFTS = 42;
+export const MAX_GATE_SHIFTS = 70;
 export const MAX_NOTICE_DAYS = 30;
 export const MAX_NOTICE_LENGTH = 200;
 export const TREND_HOURS = 12;

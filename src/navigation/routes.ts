@@ -21,6 +21,13 @@ export type StackParams = {
   ResetPassword: { email?: string } | undefined;
 
   // Live port
+  TerminalDetail: { terminalId: string };
+  /** Without `terminalId`, the camera is a traffic camera. */
+  Camera: { cameraId: string; terminalId?: string };
+  StaffTerminals: undefined;
+  TerminalEditor: { terminalId: string } | undefined;
+  TerminalNotice: { terminalId: string };
+  FeedHealth: undefined;
 
   // Parking
 

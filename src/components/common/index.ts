@@ -48,3 +48,4 @@ export { EmptyState, ErrorState } from './states/EmptyState';
 export { QueryState } from './states/QueryState';
 export { CardSkeletons, Skeleton, Spinner } from './states/Skeleton';
 export { isStale, StaleLabel } from './states/StaleLabel';
+export { UpdateTime } from './states/UpdateTime';

@@ -100,6 +100,10 @@ export const fieldErrors: Record<FieldErrorCode, Translation> = {
   },
 
   // Terminals
+  invalid_coordinates: {
+    en: 'Enter latitude and longitude, such as 33.74, -118.26.',
+    es: 'Escribe latitud y longitud, por ejemplo 33.74, -118.26.',
+  },
   terminal_exists: {
     en: 'Another terminal already uses this.',
     es: 'Otra terminal ya usa este dato.',

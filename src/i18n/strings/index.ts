@@ -1,11 +1,19 @@
 // Each export's name is the first segment of its keys, as in `t('common.cancel')`.
 export { auth } from './auth';
+export { cameras } from './cameras';
 export { common } from './common';
 export { errors } from './errors';
+export { feeds } from './feeds';
 export { fieldErrors } from './fieldErrors';
 export { fleet } from './fleet';
 export { notices } from './notices';
 export { payments } from './payments';
 export { shell } from './shell';
+export { staffTerminals } from './staffTerminals';
+export { terminals } from './terminals';
+export { traffic } from './traffic';
 export { truck } from './truck';
 export { units } from './units';
+export { updateTime } from './updateTime';
+export { vessels } from './vessels';
+export { weather } from './weather';

@@ -1,0 +1,3 @@
+export { CameraGallery } from './CameraGallery';
+export { CameraScreen } from './CameraScreen';
+export { CameraSheet } from './CameraSheet';

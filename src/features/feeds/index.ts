@@ -1,0 +1,1 @@
+export { FeedHealthScreen } from './FeedHealthScreen';

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TerminalDetail } from '@/contract/terminals';
+import { useCreateTerminalMutation, useUpdateTerminalMutation } from '@/src/api/terminals';
+import {
+  AppText,
+  FormScroll,
+  FormTextField,
+  PortTimeNote,
+  Screen,
+  Section,
+  SubmitButton,
+} from '@/src/components/common';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { useZodForm } from '@/src/hooks/useZodForm';
+import type { ScreenProps } from '@/src/navigation/routes';
+import { useToast } from '@/src/providers/ToastProvider';
+import { PositionField } from './PositionField';
+import { ShiftFields } from './ShiftFields';
+import { terminalFormSchema, toFormValues } from './terminalForm';
+import { TerminalLoader } from './TerminalLoader';
+
+function TerminalEditor({ title, terminal }: { title: string; terminal?: TerminalDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const [createTerminal] = useCreateTerminalMutation();
+  const [updateTerminal] = useUpdateTerminalMutation();
+  const form = useZodForm(terminalFormSchema, {
+    defaultValues: toFormValues(terminal),
+    async onSubmit(body) {
+      const request = terminal
+        ? updateTerminal({ params: { id: terminal.id }, body })
+        : createTerminal({ body });
+      await request.unwrap();
+      showToast(t('staffTerminals.editor.saved'));
+      allowLeave();
+      navigation.goBack();
+    },
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { control } = form;
+
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} label={t('common.save')} />}>
+      <FormScroll>
+        <FormTextField
+          control={control}
+          name="name"
+          kind="name"
+          label={t('staffTerminals.editor.name')}
+        />
+        <FormTextField
+          control={control}
+          name="code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          label={t('staffTerminals.editor.code')}
+          hint={t('staffTerminals.editor.codeHint')}
+        />
+        <Section title={t('staffTerminals.editor.thresholds')}>
+          <AppText variant="caption" color="secondary" className="-mt-2">
+            {t('staffTerminals.editor.thresholdsHint')}
+          </AppText>
+          <View className="flex-row gap-3">
+            <FormTextField
+              control={control}
+              name="busyAboveMin"
+              kind="integer"
+              label={t('staffTerminals.editor.busyAbove')}
+              className="flex-1"
+            />
+            <FormTextField
+              control={control}
+              name="severeAboveMin"
+              kind="integer"
+              label={t('staffTerminals.editor.severeAbove')}
+              className="flex-1"
+            />
+          </View>
+        </Section>
+        <ShiftFields control={control} />
+        <PortTimeNote />
+        <PositionField control={control} />
+      </FormScroll>
+    </Screen>
+  );
+}
+
+export function TerminalEditorScreen({ route }: ScreenProps<'TerminalEditor'>) {
+  const { t } = useTranslation();
+  const terminalId = route.params?.terminalId;
+  if (!terminalId) return <TerminalEditor title={t('staffTerminals.editor.newTitle')} />;
+
+  const title = t('staffTerminals.editor.editTitle');
+  return (
+    <TerminalLoader terminalId={terminalId} title={title}>
+      {(terminal) => <TerminalEditor title={title} terminal={terminal} />}
+    </TerminalLoader>
+  );
+}
