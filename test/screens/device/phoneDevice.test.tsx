@@ -39,6 +39,8 @@ test('the map draws a pin as a stock marker', async () => {
     coordinate: { lat: 33.7, lon: -118.2 },
   };
   await renderOnPhone(<PortMap label="Map" pins={[pin]} />);
+  // MapView mounts its children once the native map is ready.
+  await fireEventAsync(screen.getByLabelText('Map'), 'mapReady');
 
   const { props } = screen.UNSAFE_getByType(Marker);
 
