@@ -1,5 +1,6 @@
-import { useNoticeEffects } from '@/src/features/notices';
+import { useProfileSync } from '@/src/features/account';
 import { useTokenRenewal } from '@/src/features/auth';
+import { useNoticeEffects } from '@/src/features/notices';
 import { usePaymentRecovery } from '@/src/features/payments';
 import { useAccessErrors } from '@/src/navigation/useAccessErrors';
 
@@ -7,6 +8,7 @@ import { useAccessErrors } from '@/src/navigation/useAccessErrors';
 export function AppEffects(): null {
   useAccessErrors();
   useNoticeEffects();
+  useProfileSync();
   useTokenRenewal();
   usePaymentRecovery();
   return null;

@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 import type { Access } from '@/contract/endpoint';
+import * as account from '@/src/features/account';
 import * as auth from '@/src/features/auth';
 import * as cameras from '@/src/features/cameras';
 import * as feeds from '@/src/features/feeds';
 import * as fleet from '@/src/features/fleet';
 import * as notices from '@/src/features/notices';
+import * as staff from '@/src/features/staff';
 import * as terminals from '@/src/features/terminals';
 import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 
@@ -58,6 +60,15 @@ export const STACK_SCREENS: StackScreens = {
   Inbox: { component: notices.InboxScreen, path: 'notices', access: 'user' },
 
   // Account
+  Profile: { component: account.ProfileScreen, path: 'profile', access: 'user' },
+  ChangeEmail: { component: account.ChangeEmailScreen, path: 'profile/email', access: 'user' },
+  ChangePassword: {
+    component: account.ChangePasswordScreen,
+    path: 'profile/password',
+    access: 'user',
+  },
+  Settings: { component: account.SettingsScreen, path: 'settings', access: 'guest' },
+  DeleteAccount: { component: account.DeleteAccountScreen, path: 'delete-account', access: 'user' },
 
   // Payments
 
@@ -65,4 +76,6 @@ export const STACK_SCREENS: StackScreens = {
   FleetRoster: { component: fleet.FleetRosterScreen, path: 'fleet', access: 'dispatcher' },
 
   // Staff
+  StaffMembers: { component: staff.StaffMembersScreen, path: 'staff/members', access: 'staff' },
+  StaffActions: { component: staff.StaffActionsScreen, path: 'staff/actions', access: 'staff' },
 };

@@ -37,6 +37,11 @@ export type StackParams = {
   Inbox: undefined;
 
   // Account
+  Profile: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  Settings: undefined;
+  DeleteAccount: undefined;
 
   // Payments
 
@@ -44,6 +49,8 @@ export type StackParams = {
   FleetRoster: undefined;
 
   // Staff
+  StaffMembers: undefined;
+  StaffActions: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

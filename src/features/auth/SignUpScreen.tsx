@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { customerRoleSchema, signUpSchema } from '@/contract/auth';
+import { customerRoleSchema, newPasswordSchema, signUpSchema } from '@/contract/auth';
 import {
   FormChoiceChips,
   FormScroll,
@@ -13,16 +12,14 @@ import {
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useZodForm } from '@/src/hooks/useZodForm';
 import type { ScreenProps } from '@/src/navigation/routes';
+import { allowBlank } from './allowBlank';
 import { ContactFields } from './ContactFields';
 import { getNextFieldProps } from './getNextFieldProps';
 import { requestCode } from './requestCode';
 import { SignUpCodeStep, type SignUpDetails } from './SignUpCodeStep';
 
 const formSchema = signUpSchema.omit({ code: true, language: true }).extend({
-  password: z
-    .string()
-    .transform((text) => text || undefined)
-    .pipe(signUpSchema.shape.password),
+  password: allowBlank(newPasswordSchema),
 });
 
 /** The code step is not a route of its own, because route params must not hold the password. */

@@ -1,3 +1,4 @@
+export { allowBlank } from './allowBlank';
 export { CodeStep, type SentCodeProps } from './CodeStep';
 export { ContactFields } from './ContactFields';
 export { EmailCodeFlow } from './EmailCodeFlow';

@@ -1,4 +1,5 @@
 // Each export's name is the first segment of its keys, as in `t('common.cancel')`.
+export { account } from './account';
 export { auth } from './auth';
 export { cameras } from './cameras';
 export { common } from './common';
@@ -8,7 +9,10 @@ export { fieldErrors } from './fieldErrors';
 export { fleet } from './fleet';
 export { notices } from './notices';
 export { payments } from './payments';
+export { settings } from './settings';
 export { shell } from './shell';
+export { shell } from './shell';
+export { staff } from './staff';
 export { staffTerminals } from './staffTerminals';
 export { terminals } from './terminals';
 export { traffic } from './traffic';

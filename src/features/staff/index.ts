@@ -1,0 +1,2 @@
+export { StaffActionsScreen } from './StaffActionsScreen';
+export { StaffMembersScreen } from './StaffMembersScreen';
