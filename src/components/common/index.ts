@@ -45,7 +45,7 @@ export { Divider, Section, SectionBand } from './layout/Section';
 export { Sheet } from './overlays/Sheet';
 
 export { EmptyState, ErrorState } from './states/EmptyState';
-export { QueryState } from './states/QueryState';
+export { getVisibleData, QueryState } from './states/QueryState';
 export { CardSkeletons, Skeleton, Spinner } from './states/Skeleton';
 export { isStale, StaleLabel } from './states/StaleLabel';
 export { UpdateTime } from './states/UpdateTime';

@@ -1,4 +1,4 @@
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import UntypedModalSelector, { type ModalSelectorProps } from 'react-native-modal-selector';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -68,6 +68,8 @@ export interface SelectFieldProps<Value extends string> extends FieldProps {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   placeholder?: string;
+  /** Replaces the visible label and the closed field. */
+  children?: ReactNode;
 }
 
 export function SelectField<Value extends string>({
@@ -75,6 +77,7 @@ export function SelectField<Value extends string>({
   value,
   onChange,
   placeholder,
+  children,
   ...fieldProps
 }: SelectFieldProps<Value>) {
   const { colors } = useTheme();
@@ -94,7 +97,7 @@ export function SelectField<Value extends string>({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} label={children ? undefined : label}>
       <ModalSelector
         visible={isOpen}
         animationType="fade"
@@ -129,12 +132,14 @@ export function SelectField<Value extends string>({
             className="active:opacity-70"
             onPress={openList}
           >
-            <PickerBox
-              text={selectedLabel}
-              placeholder={placeholder}
-              icon="chevron-down"
-              hasError={Boolean(error)}
-            />
+            {children ?? (
+              <PickerBox
+                text={selectedLabel}
+                placeholder={placeholder}
+                icon="chevron-down"
+                hasError={Boolean(error)}
+              />
+            )}
           </Pressable>
         }
       />
