@@ -3,11 +3,14 @@ import type { Access } from '@/contract/endpoint';
 import * as account from '@/src/features/account';
 import * as auth from '@/src/features/auth';
 import * as cameras from '@/src/features/cameras';
+import * as checkout from '@/src/features/checkout';
 import * as feeds from '@/src/features/feeds';
 import * as fleet from '@/src/features/fleet';
 import * as notices from '@/src/features/notices';
+import * as parking from '@/src/features/parking';
 import * as staff from '@/src/features/staff';
 import * as terminals from '@/src/features/terminals';
+import * as waitlist from '@/src/features/waitlist';
 import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 
 export type StackScreenName = Exclude<keyof StackParams, 'Tabs'>;
@@ -53,10 +56,14 @@ export const STACK_SCREENS: StackScreens = {
   FeedHealth: { component: feeds.FeedHealthScreen, path: 'staff/feeds', access: 'staff' },
 
   // Parking
+  ZoneDetail: { component: parking.ZoneDetailScreen, path: 'zones/:zoneId', access: 'guest' },
+  Checkout: { component: checkout.CheckoutScreen, path: 'zones/:zoneId/checkout', access: 'user' },
 
   // Bookings
 
   // Waitlist and notices
+  Waitlist: { component: waitlist.WaitlistScreen, path: 'waitlist', access: 'user' },
+  JoinWaitlist: { component: waitlist.JoinWaitlistScreen, path: 'waitlist/join', access: 'user' },
   Inbox: { component: notices.InboxScreen, path: 'notices', access: 'user' },
 
   // Account

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EquipmentSize, PowerType } from '@/contract/primitives';
+import type { Recurrence } from '@/contract/rules/series';
 
 // Params are flat strings, so that every screen can be restored from its URL.
 
@@ -10,6 +12,11 @@ export type TabParams = {
   Parking: undefined;
   Account: undefined;
 };
+
+/** ISO 8601 instants. With `freq` and `until`, they are the first stay of a series. */
+export type StayParams = { start: string; end: string } & Partial<Recurrence>;
+
+type TruckParams = { equipment: EquipmentSize; power: PowerType; plate?: string };
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -30,10 +37,18 @@ export type StackParams = {
   FeedHealth: undefined;
 
   // Parking
+  /** Shows the offer made to `waitlistEntryId`, and otherwise the stay of the current search. */
+  ZoneDetail: { zoneId: string; waitlistEntryId?: string } & Partial<TruckParams>;
+  /** `skipDates` is comma-separated. */
+  Checkout: { zoneId: string; waitlistEntryId?: string; skipDates?: string } & StayParams &
+    TruckParams;
 
   // Bookings
 
   // Waitlist and notices
+  Waitlist: undefined;
+  /** Without `zoneId`, the entry waits for any matching zone. */
+  JoinWaitlist: { zoneId?: string; start: string; end: string } & TruckParams;
   Inbox: undefined;
 
   // Account

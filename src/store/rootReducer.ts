@@ -5,6 +5,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { baseApi } from '@/src/api/baseApi';
 import { connectivitySlice } from './connectivitySlice';
 import { toPersistedQueries, type Queries } from './offlineCache';
+import { parkingSearchSlice } from './parkingSearchSlice';
 import { paymentAttemptsSlice } from './paymentAttemptsSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { sessionSlice } from './sessionSlice';
@@ -37,6 +38,7 @@ const apiReducer = persistReducer(
 const combinedReducer = combineReducers({
   api: apiReducer,
   connectivity: connectivitySlice.reducer,
+  parkingSearch: parkingSearchSlice.reducer,
   paymentAttempts: paymentAttemptsSlice.reducer,
   serverClock: serverClockSlice.reducer,
   session: sessionSlice.reducer,

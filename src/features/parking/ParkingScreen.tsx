@@ -1,7 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/src/components/common';
-
-export function ParkingScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('shell.tabs.Parking')} />;
-}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ZoneMode, ZoneResult } from '@/contract/zones';
+import { Badge } from '@/src/components/common';
+import type { Availability } from './availability';
+
+const LOW_SPACE_COUNT = 3;
+
+interface ZoneBadgesProps {
+  zone: ZoneResult;
+  availability: Availability;
+}
+
+export function ModeBadge({ mode }: { mode: ZoneMode }) {
+  const { t } = useTranslation();
+  const label = t(`parking.modes.${mode}`);
+  if (mode === 'instant') return <Badge tone="info" icon="flash-outline" label={label} />;
+  return <Badge icon="hourglass-outline" label={label} />;
+}
+
+function AvailabilityBadge({ zone, availability }: ZoneBadgesProps) {
+  const { t } = useTranslation();
+  switch (availability) {
+    case 'free':
+      return (
+        <Badge
+          tone={zone.freeSpaces <= LOW_SPACE_COUNT ? 'warning' : 'success'}
+          icon="checkmark-circle-outline"
+          label={t('parking.availability.free', { count: zone.freeSpaces })}
+        />
+      );
+    case 'partlyFull':
+      return (
+        <Badge
+          tone="warning"
+          icon="calendar-outline"
+          label={t('parking.availability.partlyFull', { count: zone.fullDates.length })}
+        />
+      );
+    case 'full':
+      return (
+        <Badge tone="danger" icon="close-circle-outline" label={t('parking.availability.full')} />
+      );
+    case 'tooLate':
+      return <Badge tone="warning" icon="time-outline" label={t('parking.availability.tooLate')} />;
+  }
+}
+
+export function ZoneBadges({ zone, availability }: ZoneBadgesProps) {
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <AvailabilityBadge zone={zone} availability={availability} />
+      <ModeBadge mode={zone.mode} />
+    </View>
+  );
+}

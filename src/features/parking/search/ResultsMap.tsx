@@ -1,0 +1,78 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import type { ZoneResult } from '@/contract/zones';
+import { PortMap } from '@/src/components/common';
+import type { ColorName } from '@/src/constants/colors';
+import { CONTENT_MAX_WIDTH, GUTTER } from '@/src/constants/layout';
+import { useTheme } from '@/src/providers/ThemeProvider';
+import { getAvailability, type Availability } from '../availability';
+import type { CurrentSearch } from '../useParkingSearch';
+import { getZoneOverlays } from '../zoneOverlays';
+import { ZoneCard } from './ZoneCard';
+
+const CARD_GAP = 8;
+
+const PIN_COLORS: Record<Availability, ColorName> = {
+  free: 'success',
+  partlyFull: 'warning',
+  tooLate: 'warning',
+  full: 'danger',
+};
+
+interface ResultsMapProps {
+  zones: ZoneResult[];
+  search: CurrentSearch;
+}
+
+/** A map above a row of cards. Swiping to a card marks its pin, and tapping a pin shows its card. */
+export function ResultsMap({ zones, search: { stay, now } }: ResultsMapProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const listRef = useRef<FlatList<ZoneResult>>(null);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const listWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
+  const itemWidth = listWidth - 2 * GUTTER + CARD_GAP;
+
+  const overlays = zones.map((zone, index) => {
+    const color =
+      index === selectedIndex ? 'primary' : PIN_COLORS[getAvailability(zone, stay.start, now)];
+    return getZoneOverlays(zone, colors[color], () => {
+      setSelectedIndex(index);
+      listRef.current?.scrollToIndex({ index, animated: false });
+    });
+  });
+  const pins = overlays.map(({ pin }) => pin);
+
+  return (
+    <View className="grow gap-3">
+      <PortMap
+        className="min-h-48 grow"
+        label={t('parking.mapLabel')}
+        pins={pins}
+        polygons={overlays.flatMap(({ polygons }) => polygons)}
+        fitTo={pins.map(({ coordinate }) => coordinate)}
+      />
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={zones}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={{ width: itemWidth, paddingHorizontal: CARD_GAP / 2 }}>
+            <ZoneCard isCompact zone={item} availability={getAvailability(item, stay.start, now)} />
+          </View>
+        )}
+        getItemLayout={(_zones, index) => ({ index, length: itemWidth, offset: itemWidth * index })}
+        snapToInterval={itemWidth}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER - CARD_GAP / 2 }}
+        onScroll={({ nativeEvent }) =>
+          setSelectedIndex(Math.round(nativeEvent.contentOffset.x / itemWidth))
+        }
+      />
+    </View>
+  );
+}
