@@ -39,10 +39,14 @@ export const deliveryReportSchema = z.object({
   acceptedCount: z.int(),
   /** Accepted rows that were new or differed from the stored ones. */
   changedCount: z.int(),
+  /** Stored rows that a complete list no longer has. */
+  removedCount: z.int(),
   rejectedCount: z.int(),
   rejections: z.array(rejectionSchema),
   /** Repairs and assumptions that applied to accepted rows. */
   notes: z.array(z.object({ text: z.string(), rowCount: z.int() })),
+  /** The first row's headers that match no field. */
+  ignoredColumns: z.array(z.string()),
 });
 export type DeliveryReport = z.infer<typeof deliveryReportSchema>;
 

@@ -3,6 +3,7 @@ import type { FeedKind } from '@/contract/feeds';
 import type { StorageContext } from '@/server/context';
 import { toSearchText } from '@/server/db/searchText';
 import { ROW_KINDS } from '@/server/features/feeds/kinds/registry';
+import type { RowKind } from '@/server/features/feeds/kinds/rowKind';
 import { DATE_ORDERS, DECIMAL_MARKS, type FeedMapping } from '@/server/features/feeds/mapping';
 import { createRowLayout, type RowFormat } from '@/server/features/feeds/parsing/columns';
 import { loadTerminalIndex } from '@/server/features/feeds/terminalDirectory';
@@ -46,7 +47,7 @@ const createTerminalOption = () =>
   new Option('--terminal <name>', 'accept data for this terminal only, by its name or code');
 
 /** Adds the flags that apply to `format`, and lists its fields in the help. */
-export function addMappingOptions(command: Command, format: RowFormat): Command {
+export function addMappingOptions(command: Command, format: RowKind): Command {
   command.option(
     '--column <field=header>',
     'read a field from this column; a+b joins two columns (repeatable)',
@@ -65,6 +66,9 @@ export function addMappingOptions(command: Command, format: RowFormat): Command 
       .addOption(createTerminalOption().conflicts('addTerminals'))
       .option('--add-terminals', 'create the terminals that rows name');
   }
+  if (format.replaceSummary) {
+    command.option('--replace', `the list is complete: remove ${format.replaceSummary}`);
+  }
   return command.addHelpText('after', describeFields(format));
 }
 
@@ -78,9 +82,9 @@ export function addKindCommand(parent: Command, kind: FeedKind): Command {
 
 /** Refuses a `--column` flag that names a field which `format` lacks. */
 export function toMapping(flags: MappingFlags, format?: RowFormat): FeedMapping {
-  const { column, timeZone, dateOrder, decimalMark, addTerminals } = flags;
+  const { column, timeZone, dateOrder, decimalMark, addTerminals, replace } = flags;
   const columns = column && format ? createRowLayout(format, column).columns : column;
-  return { columns, timeZone, dateOrder, decimalMark, addTerminals };
+  return { columns, timeZone, dateOrder, decimalMark, addTerminals, replace };
 }
 
 export async function findTerminalId(

@@ -53,7 +53,8 @@ async function createOptions(context: StorageContext, flags: ImportFlags): Promi
 function createFeedImporter(kind: FeedKind): FileImporter {
   return async (context, path, flags) => {
     const options = await createOptions(context, flags);
-    const deliver = async () => importFeed(context, kind, await openFileSource(path), options);
+    const source = await openFileSource(path);
+    const deliver = () => importFeed(context, kind, source, options);
     if (flags.dryRun) return deliver();
     return recordDelivery(context, await getCommandFeedId(context, kind), deliver);
   };

@@ -1,7 +1,8 @@
 import type { DeliveryReport } from '@/contract/feeds';
-import type { ImportOptions } from '@/server/features/feeds/importRows';
-import { isJsonObject } from '@/server/features/feeds/parsing/jsonParser';
 import { groupRows } from '@/server/db/rows';
+import type { ImportOptions } from '@/server/features/feeds/importRows';
+import { listHeaders } from '@/server/features/feeds/parsing/columns';
+import { isJsonObject } from '@/server/features/feeds/parsing/jsonParser';
 import { formatLocation, formatRejection } from '@/server/features/feeds/report';
 
 const MAX_PREVIEW_ROWS = 200;
@@ -63,6 +64,10 @@ export function printReport(report: DeliveryReport, isDryRun = false): void {
   for (const { text, rowCount } of report.notes) {
     console.log(`Note: ${text} (${formatRowCount(rowCount)})`);
   }
+  if (report.ignoredColumns.length > 0) {
+    console.log(`Ignored columns: ${listHeaders(report.ignoredColumns)}`);
+  }
+  if (report.removedCount > 0) console.log(`Removed ${formatRowCount(report.removedCount)}.`);
   const counts = `${formatRowCount(report.acceptedCount)} accepted, ${formatCount(report.rejectedCount)} rejected`;
   console.log(
     isDryRun

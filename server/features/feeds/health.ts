@@ -1,4 +1,4 @@
-import { eq, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, or } from 'drizzle-orm';
 import type { DeliveryReport, FeedHealth, FeedKind, FeedStatus } from '@/contract/feeds';
 import { DAY_MS, HOUR_MS, QUARTER_HOUR_MS } from '@/contract/rules/portTime';
 import type { StorageContext } from '@/server/context';
@@ -19,6 +19,8 @@ const STALE_AFTER_MS: Record<FeedKind, number> = {
   snapshots: QUARTER_HOUR_MS,
 };
 
+const COMMAND_LISTING_MS = 7 * DAY_MS;
+
 function getFeedStatus(feed: FeedRow, now: Date): FeedStatus {
   if (feed.isFailing) return 'failing';
   if (!feed.lastDeliveryAt) return 'waiting';
@@ -26,13 +28,19 @@ function getFeedStatus(feed: FeedRow, now: Date): FeedStatus {
   return feed.lastRejectedCount > 0 ? 'partial' : 'ok';
 }
 
-/** Lists the feeds that are not revoked. */
+/** Lists active keys, and the kinds that were imported through the command in the last week. */
 export async function listFeedHealth({ db, clock }: StorageContext): Promise<FeedHealth[]> {
+  const cutoff = new Date(clock.now().getTime() - COMMAND_LISTING_MS);
+  const isInUse = or(
+    isNotNull(feeds.keyHash),
+    gt(feeds.lastDeliveryAt, cutoff),
+    gt(feeds.lastErrorAt, cutoff),
+  );
   const rows = await db
     .select({ feed: feeds, terminalName: terminals.name })
     .from(feeds)
     .leftJoin(terminals, eq(terminals.id, feeds.terminalId))
-    .where(isNull(feeds.revokedAt))
+    .where(and(isNull(feeds.revokedAt), isInUse))
     .orderBy(feeds.kind, feeds.name, feeds.createdAt);
   return rows.map(({ feed, terminalName }) => ({
     id: feed.id,

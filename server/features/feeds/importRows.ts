@@ -73,9 +73,9 @@ export async function importRows(
   options: ImportOptions,
 ): Promise<DeliveryReport> {
   const { mapping, terminalId, isDryRun } = options;
-  const report = createEmptyReport();
   const layout = createLayout(kind, options);
-  const { dateOrder, presentFields } = await surveySource(source, layout);
+  const { dateOrder, presentFields, ignoredColumns = [] } = await surveySource(source, layout);
+  const report = { ...createEmptyReport(), ignoredColumns };
   const valueOptions = {
     now: clock.now(),
     parseInstant: createInstantParser({ ...mapping, dateOrder: mapping.dateOrder ?? dateOrder }),
@@ -100,6 +100,14 @@ export async function importRows(
     if (isDryRun) return;
     report.changedCount += await importer.saveRecords(records);
     savedCount += records.length;
+    if (!mapping.replace || !importer.removeOthers || records.length === 0) return;
+    // A rejected row may be a stored record that the list still has.
+    if (report.rejectedCount > 0)
+      report.notes.push({
+        text: 'nothing was removed, because of rejected rows',
+        rowCount: report.rejectedCount,
+      });
+    else report.removedCount = await importer.removeOthers(records);
   }
 
   try {

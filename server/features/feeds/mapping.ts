@@ -14,4 +14,6 @@ export interface FeedMapping {
   decimalMark?: DecimalMark;
   /** Whether a row may create the terminal that it names. */
   addTerminals?: boolean;
+  /** Whether each delivery is a complete list, so that what it omits is removed. */
+  replace?: boolean;
 }

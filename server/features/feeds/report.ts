@@ -3,7 +3,15 @@ import type { DeliveryReport, Rejection } from '@/contract/feeds';
 export type RowLocation = Omit<Rejection, 'reason'>;
 
 export function createEmptyReport(): DeliveryReport {
-  return { acceptedCount: 0, changedCount: 0, rejectedCount: 0, rejections: [], notes: [] };
+  return {
+    acceptedCount: 0,
+    changedCount: 0,
+    removedCount: 0,
+    rejectedCount: 0,
+    rejections: [],
+    notes: [],
+    ignoredColumns: [],
+  };
 }
 
 export function addNote(report: DeliveryReport, text: string): void {

@@ -1,3 +1,4 @@
+import { inArray } from 'drizzle-orm';
 import { CAMERA_KINDS, type CameraKind } from '@/contract/cameras';
 import { cameras, type CameraRow } from '@/server/features/cameras/tables';
 import { MAX_LIST_ROWS } from '../limits';
@@ -34,6 +35,8 @@ export const camerasKind: RowKind<Field, Camera> = {
   fields: FIELDS,
   requiredFields: [['id'], ['name'], ['lat'], ['lon']],
   maxRows: MAX_LIST_ROWS,
+  replaceSummary:
+    'other cameras of the terminals that it names, and other traffic cameras if it has any',
   async createImporter({ db, directory, terminalId }) {
     const storedRows = await db.select().from(cameras);
     const ownerIds = new Map(storedRows.map((row) => [row.code, row.terminalId]));
@@ -66,6 +69,15 @@ export const camerasKind: RowKind<Field, Camera> = {
           terminalId: camera.terminal?.id ?? null,
         }));
         return upsertRows(db, cameras, rows, { key: ['code'] });
+      },
+      async removeOthers(records) {
+        const codes = new Set(records.map(({ code }) => code));
+        const listedOwnerIds = new Set(records.map(({ terminal }) => terminal?.id ?? null));
+        const omittedIds = storedRows
+          .filter((row) => listedOwnerIds.has(row.terminalId) && !codes.has(row.code))
+          .map(({ id }) => id);
+        await db.delete(cameras).where(inArray(cameras.id, omittedIds));
+        return omittedIds.length;
       },
     };
   },

@@ -21,6 +21,8 @@ export interface Importer<Field extends string, Parsed extends object> {
   parseRow(row: Row<Field>): Parsed | Promise<Parsed>;
   /** Returns the number of records that were new or different. */
   saveRecords(records: Parsed[]): Promise<number>;
+  /** Removes what a complete list omits, and returns the count. The kind must set `maxRows`. */
+  removeOthers?(records: Parsed[]): Promise<number>;
   /** Runs after the last batch, even when the rest of the file was refused. */
   finishImport?(): Promise<void>;
 }
@@ -32,6 +34,8 @@ export interface RowKind<
 > extends RowFormat<Field> {
   summary: string;
   maxRows?: number;
+  /** What `--replace` removes, for a kind whose importer has `removeOthers`. */
+  replaceSummary?: string;
   createImporter(scope: ImportScope): Importer<Field, Parsed> | Promise<Importer<Field, Parsed>>;
 }
 

@@ -1,3 +1,4 @@
+import { notInArray } from 'drizzle-orm';
 import { roadSegments, type RoadSegmentRow } from '@/server/features/traffic/tables';
 import { MAX_LIST_ROWS } from '../limits';
 import type { Row } from '../parsing/Row';
@@ -34,6 +35,8 @@ type RoadSegment = Omit<RoadSegmentRow, 'id'>;
 const SPEED_RANGE = { min: 0, max: 250, decimalCount: 2 };
 /** Sources write a date such as 1/1/1978 for a sensor that has never reported. */
 const MIN_READING_TIME = new Date('2000-01-01T00:00:00Z');
+/** Includes the accounting spellings (101) and 101-. */
+const NEGATIVE_NUMBER_PATTERN = /^[-−–(] ?\d|\d-$/;
 
 function readSpeed(row: Row<Field>, kphField: Field, mphField: Field): number | null {
   return readMeasure(
@@ -49,7 +52,7 @@ function readSpeed(row: Row<Field>, kphField: Field, mphField: Field): number | 
 function readReading(row: Row<Field>): Pick<RoadSegment, 'speedKph' | 'observedAt'> {
   const instant = row.getInstant('observedAt');
   const isPlaceholder = instant !== null && instant < MIN_READING_TIME;
-  const isFaulty = Number(row.getText('status', 200)) < 0;
+  const isFaulty = NEGATIVE_NUMBER_PATTERN.test(row.getText('status', 200) ?? '');
   const speedKph = isPlaceholder || isFaulty ? null : readSpeed(row, 'speedKph', 'speedMph');
   if (speedKph === null) row.notes.push('the segment has no reading');
   else if (!instant) row.rejectMissing('observedAt');
@@ -61,6 +64,7 @@ export const trafficKind: RowKind<Field, RoadSegment> = {
   fields: FIELDS,
   requiredFields: [['id'], ['speedKph', 'speedMph'], ['observedAt']],
   maxRows: MAX_LIST_ROWS,
+  replaceSummary: 'all other segments',
   async createImporter({ db }) {
     const storedRows = await db.select().from(roadSegments);
     const segments = new Map<string, RoadSegment>(storedRows.map((row) => [row.code, row]));
@@ -88,6 +92,13 @@ export const trafficKind: RowKind<Field, RoadSegment> = {
           key: ['code'],
           getRecency: (alias) => `coalesce(${alias}.observed_at, '-infinity')`,
         }),
+      async removeOthers(records) {
+        const codes = records.map(({ code }) => code);
+        const { rowCount } = await db
+          .delete(roadSegments)
+          .where(notInArray(roadSegments.code, codes));
+        return rowCount ?? 0;
+      },
     };
   },
 };

@@ -1,3 +1,5 @@
+import { max } from 'date-fns/max';
+import { and, inArray, lte } from 'drizzle-orm';
 import { toSearchText } from '@/server/db/searchText';
 import { vesselCalls, type VesselCallRow } from '@/server/features/vessels/tables';
 import { MAX_LIST_ROWS } from '../limits';
@@ -18,10 +20,10 @@ const FIELDS = {
   },
   terminal: TERMINAL_FIELD,
   berth: { description: 'the berth, when assigned' },
-  eta: { description: 'estimated arrival', isInstant: true },
-  etd: { description: 'estimated departure', isInstant: true },
-  ata: { description: 'actual arrival at the berth', isInstant: true },
-  atd: { description: 'actual departure', isInstant: true },
+  eta: { description: 'estimated arrival', aliases: ['estimated arrival'], isInstant: true },
+  etd: { description: 'estimated departure', aliases: ['estimated departure'], isInstant: true },
+  ata: { description: 'actual arrival at the berth', aliases: ['actual arrival'], isInstant: true },
+  atd: { description: 'actual departure', aliases: ['actual departure'], isInstant: true },
   observedAt: { description: 'when the schedule was issued; defaults to now', isInstant: true },
 };
 type Field = keyof typeof FIELDS;
@@ -68,6 +70,29 @@ async function saveCalls(
   return changedCount;
 }
 
+function getCallKey(name: string, voyage: string, terminalId: string): string {
+  return [toSearchText(name), voyage, terminalId].join('\n');
+}
+
+async function removeOtherCalls({ db, clock }: ImportScope, calls: VesselCall[]): Promise<number> {
+  const keys = new Set(
+    calls.map(({ name, voyage, terminal }) => getCallKey(name, voyage, terminal.id)),
+  );
+  const terminalIds = [...new Set(calls.map(({ terminal }) => terminal.id))];
+  const issuedAt = max(calls.map(({ observedAt }) => observedAt ?? clock.now()));
+  const storedCalls = await db
+    .select()
+    .from(vesselCalls)
+    .where(
+      and(inArray(vesselCalls.terminalId, terminalIds), lte(vesselCalls.observedAt, issuedAt)),
+    );
+  const omittedIds = storedCalls
+    .filter(({ name, voyage, terminalId }) => !keys.has(getCallKey(name, voyage, terminalId)))
+    .map(({ id }) => id);
+  await db.delete(vesselCalls).where(inArray(vesselCalls.id, omittedIds));
+  return omittedIds.length;
+}
+
 const getIssueTime = (alias: string) => `${alias}.observed_at`;
 
 /** Without an issue time, a row that lacks a stored actual time must be the older one. */
@@ -78,6 +103,7 @@ export const vesselsKind: RowKind<Field, VesselCall> = {
   fields: FIELDS,
   requiredFields: [['name'], ['terminal'], ['eta', 'etd', 'ata']],
   maxRows: MAX_LIST_ROWS,
+  replaceSummary: 'other calls at the terminals that it names',
   createImporter(scope) {
     const checkDuplicate = createDuplicateCheck(
       'name, voyage (--column voyage=HEADER) and terminal',
@@ -92,7 +118,7 @@ export const vesselsKind: RowKind<Field, VesselCall> = {
         const observedAt = row.getInstant('observedAt') ?? undefined;
         const terminal = await scope.directory.resolveTerminal(row);
         const call = { name, voyage, terminal, berth, ...times, observedAt };
-        const key = [toSearchText(name), voyage, terminal.id, observedAt?.getTime()].join('\n');
+        const key = [getCallKey(name, voyage, terminal.id), observedAt?.getTime()].join('\n');
         checkDuplicate(row, key, call);
         return call;
       },
@@ -104,6 +130,7 @@ export const vesselsKind: RowKind<Field, VesselCall> = {
           (await saveCalls(scope, undatedCalls, getProgress))
         );
       },
+      removeOthers: (calls) => removeOtherCalls(scope, calls),
     };
   },
 };

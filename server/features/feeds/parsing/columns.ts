@@ -2,8 +2,11 @@ import { toSearchText } from '@/server/db/searchText';
 import { MAX_COLUMNS } from '../limits';
 import type { RowLocation } from '../report';
 import { createFileError, createLimitError, quoteValue } from './errors';
+import { memoize } from './memoize';
 
 const MAX_LISTED_HEADERS = 25;
+
+const getHeaderKey = memoize(toSearchText);
 
 export interface FieldSpec {
   description: string;
@@ -32,6 +35,7 @@ export interface RawRow {
   problem?: string;
   /** Whether a table's row has more cells than its header. */
   hasExtraCells?: boolean;
+  ignoredColumns?: string[];
 }
 
 /** Receives a file in chunks and passes each complete row to a callback. */
@@ -47,6 +51,7 @@ export type ColumnIndexes = Map<string, number[]>;
 
 interface ColumnMatch {
   indexes: ColumnIndexes;
+  ignoredColumns: string[];
   /** Set when several headers match one field equally well. */
   ambiguity?: string;
 }
@@ -82,36 +87,39 @@ function listHeaderCandidates(field: string, spec: FieldSpec, mappedHeader?: str
 /** Matches headers whatever their letter case, spacing and punctuation. An exact match wins. */
 export function matchColumns(headers: string[], layout: RowLayout): ColumnMatch {
   if (headers.length > MAX_COLUMNS) throw createLimitError('A row', MAX_COLUMNS, 'columns');
-  const columns = headers.map((header, index) => ({ header, index, key: toSearchText(header) }));
+  const columns = headers.map((header, index) => ({ header, index, key: getHeaderKey(header) }));
   function findColumns(name: string) {
-    const key = toSearchText(name);
+    const key = getHeaderKey(name);
     const exactMatches = columns.filter(({ header }) => header.trim() === name.trim());
     if (exactMatches.length > 0 || key === '') return exactMatches;
     return columns.filter((column) => column.key === key);
   }
 
-  const match: ColumnMatch = { indexes: new Map() };
+  const indexes: ColumnIndexes = new Map();
+  let ambiguity: string | undefined;
   for (const [field, spec] of Object.entries(layout.fields)) {
     const candidate = listHeaderCandidates(field, spec, layout.columns[field]).find((names) =>
       names.every((name) => findColumns(name).length > 0),
     );
     if (!candidate) continue;
     const found = candidate.flatMap(findColumns);
-    match.indexes.set(
+    indexes.set(
       field,
       found.map(({ index }) => index),
     );
     if (found.length > candidate.length) {
-      match.ambiguity ??= describeAmbiguity(
+      ambiguity ??= describeAmbiguity(
         field,
         found.map(({ header }) => header),
       );
     }
   }
-  return match;
+  const usedIndexes = new Set([...indexes.values()].flat());
+  const ignoredColumns = headers.filter((header, index) => header && !usedIndexes.has(index));
+  return { indexes, ambiguity, ignoredColumns };
 }
 
-function listHeaders(headers: string[]): string {
+export function listHeaders(headers: string[]): string {
   const names = headers.filter((header) => header.trim() !== '');
   const list = names.slice(0, MAX_LISTED_HEADERS).map(quoteValue).join(', ');
   return names.length > MAX_LISTED_HEADERS ? `${list}, …` : list || 'none';

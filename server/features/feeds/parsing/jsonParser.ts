@@ -1,4 +1,5 @@
 import { JSONParser, TokenType, type ParsedElementInfo } from '@streamparser/json';
+import { ApiError } from '@/server/http/ApiError';
 import { MAX_JSON_DEPTH } from '../limits';
 import {
   describeMissingFields,
@@ -10,7 +11,7 @@ import {
 } from './columns';
 import { createFileError, createLimitError } from './errors';
 import { memoize } from './memoize';
-import { ApiError } from '@/server/http/ApiError';
+import { normalizeText } from './text';
 
 const LIST_KEYS: unknown[] = ['features', 'items'];
 
@@ -40,10 +41,11 @@ export function createJsonParser(layout: RowLayout, onRow: (row: RawRow) => void
 
   const matchKeys = memoize((keysJson: string) => {
     const keys = JSON.parse(keysJson) as string[];
-    const { indexes, ambiguity } = matchColumns(keys, layout);
+    const { indexes, ambiguity, ignoredColumns } = matchColumns(keys, layout);
     if (ambiguity) throw createFileError(ambiguity);
     return {
       indexes,
+      ignoredColumns,
       problem: describeMissingFields(layout.requiredFields, layout, keys, indexes),
     };
   });
@@ -51,8 +53,8 @@ export function createJsonParser(layout: RowLayout, onRow: (row: RawRow) => void
   function readItem(item: unknown): Omit<RawRow, 'location'> {
     if (!isJsonObject(item)) return { values: {}, problem: 'the item is not a JSON object' };
     const properties = flattenFeature(item);
-    const { indexes, problem } = matchKeys(JSON.stringify(Object.keys(properties)));
-    return { values: pickValues(Object.values(properties), indexes), problem };
+    const { indexes, ...match } = matchKeys(JSON.stringify(Object.keys(properties)));
+    return { values: pickValues(Object.values(properties), indexes), ...match };
   }
 
   function emitItem(item: unknown): void {
@@ -62,6 +64,17 @@ export function createJsonParser(layout: RowLayout, onRow: (row: RawRow) => void
 
   function resemblesItem(value: unknown): boolean {
     return Object.keys(readItem(value).values).length >= 2;
+  }
+
+  /** Whether a top-level object only wraps a list of items, which may be empty. */
+  function isEnvelope(value: unknown): boolean {
+    if (!isJsonObject(value)) return false;
+    const hasFields = Object.keys(readItem(value).values).length > 0;
+    return Object.entries(value).some(
+      ([key, member]) =>
+        Array.isArray(member) &&
+        (LIST_KEYS.includes(key) || itemLists.has(member) || (member.length === 0 && !hasFields)),
+    );
   }
 
   function handleValue({ value, parent, stack }: ParsedElementInfo): void {
@@ -77,11 +90,8 @@ export function createJsonParser(layout: RowLayout, onRow: (row: RawRow) => void
       itemLists.add(parent);
       // Removing each item from its list keeps memory constant.
       emitItem(parent.pop());
-    } else if (stack.length === 0 && !Array.isArray(value)) {
-      const holdsList =
-        isJsonObject(value) &&
-        Object.values(value).some((member) => Array.isArray(member) && member.length === 0);
-      if (!holdsList || !readItem(value).problem) emitItem(value);
+    } else if (stack.length === 0 && !Array.isArray(value) && !isEnvelope(value)) {
+      emitItem(value);
     }
   }
 
@@ -98,7 +108,9 @@ export function createJsonParser(layout: RowLayout, onRow: (row: RawRow) => void
       step();
     } catch (error) {
       if (error instanceof ApiError) throw error;
-      const cause = JSON.stringify((error as Error).message.slice(0, 120)).replaceAll('\\"', "'");
+      const [cause] = normalizeText((error as Error).message.slice(0, 120)).split(
+        / (at chunk|in state)|\. /,
+      );
       throw createFileError(`The JSON is invalid near byte ${byteOffset}: ${cause}.`);
     }
   }

@@ -5,8 +5,9 @@ import { createJsonParser } from './jsonParser';
 import type { FeedSource } from './source';
 import { createTableParser } from './tableParser';
 
-// A bracket followed by a letter starts a table's title, such as "[Draft] Schedule".
-const JSON_START_PATTERN = /^\s*(\{|\[(?!\p{Lu}))/u;
+// A bracket followed by a letter starts a table's title, such as "[Draft] Schedule". A comment or
+// a code fence above JSON goes to the JSON parser, whose error names it.
+const JSON_START_PATTERN = /^\s*((\/\/|```)[^\n]*\n\s*)?(\{|\[(?!\p{Lu}))/u;
 
 interface RowChunk {
   rows: RawRow[];

@@ -13,6 +13,7 @@ interface Survey {
   dateOrder?: DateOrder;
   /** The fields that some row has, even if empty. */
   presentFields: Set<string>;
+  ignoredColumns?: string[];
 }
 
 /** Reads the start of `source`, and further only while its date order is in doubt. */
@@ -20,6 +21,7 @@ export async function surveySource(source: FeedSource, layout: RowLayout): Promi
   const presentFields = new Set(Object.keys(layout.columns));
   const impliedOrders = new Set<DateOrder>();
   let hasAmbiguousDate = false;
+  let ignoredColumns: string[] | undefined;
   let rowCount = 0;
 
   for await (const { rows } of readRows(source, layout)) {
@@ -32,8 +34,13 @@ export async function surveySource(source: FeedSource, layout: RowLayout): Promi
       if (order) impliedOrders.add(order);
       else if (date?.dependsOnOrder) hasAmbiguousDate = true;
     }
+    ignoredColumns ??= rows[0]?.ignoredColumns;
     rowCount += rows.length;
     if (rowCount >= MIN_SURVEYED_ROWS && (impliedOrders.size > 0 || !hasAmbiguousDate)) break;
   }
-  return { presentFields, dateOrder: impliedOrders.size === 1 ? [...impliedOrders][0] : undefined };
+  return {
+    presentFields,
+    ignoredColumns,
+    dateOrder: impliedOrders.size === 1 ? [...impliedOrders][0] : undefined,
+  };
 }

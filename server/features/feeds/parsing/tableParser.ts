@@ -36,6 +36,7 @@ interface Header {
   recordNumber: number;
   cells: string[];
   indexes: ColumnIndexes;
+  ignoredColumns: string[];
 }
 
 /** csv-parse keeps the quotes of a cell whose closing quote is followed by a space. */
@@ -70,6 +71,18 @@ function findHeader(firstChunk: Buffer, layout: RowLayout): Header {
   return header;
 }
 
+/**
+ * An unquoted separator does no harm in an unused column that follows all the used ones. Anywhere
+ * earlier it shifts used cells, which is detected only if a date column follows it.
+ */
+function canDetectShift({ indexes }: Header, { fields }: RowLayout, width: number): boolean {
+  const lastUsedIndex = Math.max(...[...indexes.values()].flat());
+  const dateIndexes = [...indexes].flatMap(([field, columns]) =>
+    fields[field]?.isInstant ? columns : [],
+  );
+  return lastUsedIndex < width - 1 && lastUsedIndex <= Math.max(...dateIndexes) + 1;
+}
+
 export function createTableParser(
   firstChunk: Buffer,
   layout: RowLayout,
@@ -77,9 +90,7 @@ export function createTableParser(
 ): RowParser {
   const header = findHeader(firstChunk, layout);
   const width = header.cells.findLastIndex((cell) => cell !== '') + 1;
-  // Extra cells can come from an unused column after all the used ones, which does no harm. When
-  // the last column is used, there is no such column.
-  const usesLastColumn = [...header.indexes.values()].flat().includes(width - 1);
+  const allowsExtraCells = canDetectShift(header, layout, width);
   let rowCount = 0;
   // csv-parse's own line count is that of a record's end, and counts a quoted CRLF twice.
   let recordLineCount = 0;
@@ -90,12 +101,13 @@ export function createTableParser(
     recordLineCount += 1 + (text.match(LINE_BREAK_PATTERN)?.length ?? 0);
     rowCount += 1;
     if (rowCount <= header.recordNumber || text.trim() === '') return null;
-    const isShifted = usesLastColumn && cells.slice(width).some((cell) => cell !== '');
+    const isShifted = !allowsExtraCells && cells.slice(width).some((cell) => cell !== '');
     onRow({
       location: { line },
       values: pickValues(text.includes('"') ? cells.map(unquoteCell) : cells, header.indexes),
       problem: isShifted ? EXTRA_CELLS_PROBLEM : undefined,
       hasExtraCells: cells.length > header.cells.length,
+      ignoredColumns: header.ignoredColumns,
     });
     return null;
   }
