@@ -11,6 +11,7 @@ import * as parking from '@/src/features/parking';
 import * as staff from '@/src/features/staff';
 import * as terminals from '@/src/features/terminals';
 import * as waitlist from '@/src/features/waitlist';
+import * as payments from '@/src/features/payments';
 import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 
 export type StackScreenName = Exclude<keyof StackParams, 'Tabs'>;
@@ -78,6 +79,19 @@ export const STACK_SCREENS: StackScreens = {
   DeleteAccount: { component: account.DeleteAccountScreen, path: 'delete-account', access: 'user' },
 
   // Payments
+  PaymentMethods: {
+    component: payments.PaymentMethodsScreen,
+    path: 'payment-methods',
+    access: 'user',
+  },
+  AddPaymentMethod: {
+    component: payments.AddPaymentMethodScreen,
+    path: 'payment-methods/new',
+    access: 'user',
+  },
+  PaymentHistory: { component: payments.PaymentHistoryScreen, path: 'payments', access: 'user' },
+  Receipt: { component: payments.ReceiptScreen, path: 'payments/:paymentId', access: 'user' },
+  Statement: { component: payments.StatementScreen, path: 'statement', access: 'dispatcher' },
 
   // Fleet
   FleetRoster: { component: fleet.FleetRosterScreen, path: 'fleet', access: 'dispatcher' },

@@ -54,6 +54,11 @@ export const receiptSchema = paymentHistoryItemSchema.extend({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+/** Also subtracts the refunds that wait for an ACH debit to settle. */
+export function getTotalAfterRefunds(receipt: Receipt): number {
+  return receipt.amountCents - receipt.refundedCents - receipt.deferredRefundCents;
+}
+
 export const receiptEndpoints = {
   listPayments: defineEndpoint({
     method: 'get',

@@ -59,6 +59,11 @@ export type StackParams = {
   DeleteAccount: undefined;
 
   // Payments
+  PaymentMethods: undefined;
+  AddPaymentMethod: undefined;
+  PaymentHistory: undefined;
+  Receipt: { paymentId: string };
+  Statement: undefined;
 
   // Fleet
   FleetRoster: undefined;

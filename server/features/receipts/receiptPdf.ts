@@ -1,7 +1,8 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { getPaymentStatusNote, RECEIPT_LABELS, type ReceiptLabels } from '@/contract/receiptLabels';
-import type { Receipt } from '@/contract/receipts';
+import { getTotalAfterRefunds, type Receipt } from '@/contract/receipts';
 import {
   formatCents,
   formatInstant,
@@ -97,7 +98,7 @@ function drawSummary({ document, receipt, labels, locale, settings }: Drawing): 
   document.y += SECTION_GAP;
 }
 
-function drawLines({ document, receipt, labels, locale }: Drawing): void {
+async function drawLines({ document, receipt, labels, locale }: Drawing): Promise<void> {
   function drawTableHeader() {
     drawRow(document, [
       { ...LEFT_COLUMN, paragraphs: [['caption', labels.stay]] },
@@ -133,6 +134,8 @@ function drawLines({ document, receipt, labels, locale }: Drawing): void {
       drawTableHeader,
     );
     drawRule(document);
+    // A fleet's series can have over a thousand lines, which must not hold up other requests.
+    await yieldToEventLoop();
   }
 }
 
@@ -170,8 +173,7 @@ function drawRefunds({ document, receipt, labels, locale }: Drawing): void {
     drawRule(document);
   }
   if (receipt.returnedAt) return;
-  const keptCents = receipt.amountCents - receipt.refundedCents - receipt.deferredRefundCents;
-  drawAmount(document, 'heading', labels.totalAfterRefunds, keptCents);
+  drawAmount(document, 'heading', labels.totalAfterRefunds, getTotalAfterRefunds(receipt));
 }
 
 function drawAchAuthorization({ document, receipt, labels, locale }: Drawing): void {
@@ -230,7 +232,7 @@ export async function renderReceiptPdf(
   const locale = { language, timeZone: settings.PORT_TIME_ZONE };
   const drawing = { document, receipt, labels, locale, settings };
   drawSummary(drawing);
-  drawLines(drawing);
+  await drawLines(drawing);
   drawTotals(drawing);
   drawRefunds(drawing);
   drawAchAuthorization(drawing);

@@ -103,7 +103,6 @@ export const payments = defineStrings({
       es: 'No se cobra nada ahora. El procesador de pagos guarda el número; Drayside solo conserva los últimos cuatro dígitos.',
     },
     saved: { en: '{{name}} saved', es: 'Se guardó {{name}}' },
-    notSaved: { en: 'Not saved', es: 'No se guardó' },
     default: { en: 'Default', es: 'Principal' },
     makeDefault: { en: 'Make default', es: 'Hacer principal' },
     defaultChanged: {
