@@ -8,10 +8,10 @@ import * as feeds from '@/src/features/feeds';
 import * as fleet from '@/src/features/fleet';
 import * as notices from '@/src/features/notices';
 import * as parking from '@/src/features/parking';
+import * as payments from '@/src/features/payments';
 import * as staff from '@/src/features/staff';
 import * as terminals from '@/src/features/terminals';
 import * as waitlist from '@/src/features/waitlist';
-import * as payments from '@/src/features/payments';
 import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 
 export type StackScreenName = Exclude<keyof StackParams, 'Tabs'>;
