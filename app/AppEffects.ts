@@ -1,5 +1,6 @@
 import { useProfileSync } from '@/src/features/account';
 import { useTokenRenewal } from '@/src/features/auth';
+import { usePassSync } from '@/src/features/bookings';
 import { useNoticeEffects } from '@/src/features/notices';
 import { usePaymentRecovery } from '@/src/features/payments';
 import { useAccessErrors } from '@/src/navigation/useAccessErrors';
@@ -11,5 +12,6 @@ export function AppEffects(): null {
   useProfileSync();
   useTokenRenewal();
   usePaymentRecovery();
+  usePassSync();
   return null;
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Access } from '@/contract/endpoint';
 import * as account from '@/src/features/account';
 import * as auth from '@/src/features/auth';
+import * as bookings from '@/src/features/bookings';
 import * as cameras from '@/src/features/cameras';
 import * as checkout from '@/src/features/checkout';
 import * as feeds from '@/src/features/feeds';
@@ -61,6 +62,22 @@ export const STACK_SCREENS: StackScreens = {
   Checkout: { component: checkout.CheckoutScreen, path: 'zones/:zoneId/checkout', access: 'user' },
 
   // Bookings
+  Bookings: { component: bookings.BookingsScreen, path: 'bookings', access: 'user' },
+  BookingDetail: {
+    component: bookings.BookingDetailScreen,
+    path: 'bookings/:bookingId',
+    access: 'user',
+  },
+  ExtendBooking: {
+    component: bookings.ExtendBookingScreen,
+    path: 'bookings/:bookingId/extend',
+    access: 'user',
+  },
+  AmountDue: {
+    component: bookings.AmountDueScreen,
+    path: 'bookings/:bookingId/pay',
+    access: 'user',
+  },
 
   // Waitlist and notices
   Waitlist: { component: waitlist.WaitlistScreen, path: 'waitlist', access: 'user' },

@@ -1,4 +1,5 @@
 import { bookingEndpoints } from '@/contract/bookings';
+import { checkoutEndpoints } from '@/contract/checkout';
 import { baseApi, type CacheTag } from './baseApi';
 import { PAYMENT_TIMEOUT_MS } from './client';
 import { defineMutation, definePagedQuery, defineQuery } from './definitions';
@@ -18,6 +19,12 @@ export const bookingsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listBookings: definePagedQuery(build, bookingEndpoints.listBookings, ['Bookings']),
     getBooking: defineQuery(build, bookingEndpoints.getBooking, ['Bookings']),
+    getExtensionQuote: defineQuery(build, checkoutEndpoints.getExtensionQuote, ['Zones'], {
+      isTransient: true,
+    }),
+    getAmountDue: defineQuery(build, checkoutEndpoints.getAmountDue, ['Payments'], {
+      isTransient: true,
+    }),
     cancelBooking: defineMutation(build, bookingEndpoints.cancelBooking, BOOKING_CHANGE_TAGS, {
       timeoutMs: PAYMENT_TIMEOUT_MS,
     }),
@@ -29,6 +36,8 @@ export const bookingsApi = baseApi.injectEndpoints({
 export const {
   useListBookingsInfiniteQuery,
   useGetBookingQuery,
+  useGetExtensionQuoteQuery,
+  useGetAmountDueQuery,
   useCancelBookingMutation,
   useChangePlateMutation,
   useLeaveEarlyMutation,

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BookingTab } from '@/contract/bookings';
 import type { EquipmentSize, PowerType } from '@/contract/primitives';
 import type { Recurrence } from '@/contract/rules/series';
 
@@ -44,6 +45,10 @@ export type StackParams = {
     TruckParams;
 
   // Bookings
+  Bookings: { tab?: BookingTab } | undefined;
+  BookingDetail: { bookingId: string };
+  ExtendBooking: { bookingId: string };
+  AmountDue: { bookingId: string };
 
   // Waitlist and notices
   Waitlist: undefined;

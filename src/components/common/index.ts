@@ -38,6 +38,7 @@ export { TextField } from './fields/TextField';
 
 export { FormScroll } from './layout/FormScroll';
 export { QueryList } from './layout/QueryList';
+export { QueryScreen } from './layout/QueryScreen';
 export { Screen } from './layout/Screen';
 export { ScreenScroll } from './layout/ScreenScroll';
 export { Divider, Section, SectionBand } from './layout/Section';

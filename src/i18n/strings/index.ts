@@ -1,10 +1,15 @@
 // Each export's name is the first segment of its keys, as in `t('common.cancel')`.
 export { account } from './account';
+export { amountDue } from './amountDue';
 export { auth } from './auth';
+export { bookingAlerts } from './bookingAlerts';
+export { bookingChanges } from './bookingChanges';
+export { bookings } from './bookings';
 export { cameras } from './cameras';
 export { checkout } from './checkout';
 export { common } from './common';
 export { errors } from './errors';
+export { extension } from './extension';
 export { feeds } from './feeds';
 export { fieldErrors } from './fieldErrors';
 export { fleet } from './fleet';

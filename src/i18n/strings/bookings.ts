@@ -1,0 +1,127 @@
+import { defineStrings } from '../defineStrings';
+
+export const bookings = defineStrings({
+  title: { en: 'Bookings', es: 'Reservas' },
+  detailTitle: { en: 'Booking', es: 'Reserva' },
+  extendStay: { en: 'Extend stay', es: 'Extender estancia' },
+  bookAgain: { en: 'Book again', es: 'Reservar de nuevo' },
+  payAgain: { en: 'Pay now', es: 'Pagar ahora' },
+  changeMethod: { en: 'Change payment method', es: 'Cambiar método de pago' },
+  reference: { en: 'Ref. {{reference}}', es: 'Ref. {{reference}}' },
+  tabs: {
+    active: { en: 'Active', es: 'Activas' },
+    upcoming: { en: 'Upcoming', es: 'Próximas' },
+    past: { en: 'Past', es: 'Pasadas' },
+    requests: { en: 'Requests', es: 'Solicitudes' },
+  },
+  empty: {
+    title: { en: 'No bookings yet', es: 'Aún no hay reservas' },
+    active: {
+      en: 'A stay shows here once it starts.',
+      es: 'Una estancia aparece aquí cuando empieza.',
+    },
+    upcoming: {
+      en: 'Book a space and its pass shows here.',
+      es: 'Reserva un espacio y su pase aparecerá aquí.',
+    },
+    past: {
+      en: 'Finished and cancelled stays show here.',
+      es: 'Aquí verás las estancias terminadas y canceladas.',
+    },
+    requests: {
+      en: "Stays that need the port's approval show here.",
+      es: 'Aquí verás las estancias que el puerto debe aprobar.',
+    },
+    action: { en: 'Search', es: 'Buscar' },
+  },
+  search: {
+    label: { en: 'Search bookings', es: 'Buscar reservas' },
+    placeholder: { en: 'Plate, driver, reference or order', es: 'Placa, conductor, ref. o pedido' },
+    empty: {
+      en: 'No bookings match “{{search}}”',
+      es: 'Ninguna reserva coincide con “{{search}}”',
+    },
+    hint: {
+      en: 'Try a plate, a driver, a reference or an order number.',
+      es: 'Prueba con una placa, un conductor, una referencia o un número de pedido.',
+    },
+  },
+  statuses: {
+    pending_approval: { en: 'Pending approval', es: 'Por aprobar' },
+    confirmed: { en: 'Confirmed', es: 'Confirmada' },
+    active: { en: 'Active', es: 'Activa' },
+    completed: { en: 'Completed', es: 'Terminada' },
+    rejected: { en: 'Rejected', es: 'Rechazada' },
+    cancelled: { en: 'Cancelled', es: 'Cancelada' },
+    expired: { en: 'Expired', es: 'Vencida' },
+  },
+  badges: {
+    overstaying: { en: 'Overstaying', es: 'Tiempo excedido' },
+    paymentDue: { en: 'Payment needed', es: 'Falta el pago' },
+    daily: { en: 'Daily', es: 'Diaria' },
+    weekly: { en: 'Weekly', es: 'Semanal' },
+    extension: { en: 'Extension', es: 'Extensión' },
+  },
+  series: {
+    daily: { en: 'Daily until {{date}}', es: 'Diaria hasta el {{date}}' },
+    weekly: { en: 'Weekly until {{date}}', es: 'Semanal hasta el {{date}}' },
+  },
+  pass: {
+    plate: { en: 'Plate', es: 'Placa' },
+    space: { en: 'Space', es: 'Espacio' },
+    spaceAtStart: { en: 'Space given when the stay starts', es: 'El espacio se asigna al empezar' },
+    spaceAtGate: { en: 'Ask for your space at the gate', es: 'Pide tu espacio en la entrada' },
+    from: { en: 'From', es: 'Desde' },
+    until: { en: 'Until', es: 'Hasta' },
+    order: { en: 'Order', es: 'Pedido' },
+    directions: { en: 'Directions', es: 'Cómo llegar' },
+    appNotOpened: {
+      en: 'No app on this phone could open that.',
+      es: 'Ninguna app de este teléfono pudo abrirlo.',
+    },
+  },
+  share: {
+    title: { en: 'Parking order {{orderNo}}', es: 'Pedido de estacionamiento {{orderNo}}' },
+    message: {
+      en: 'Parking order {{orderNo}}\nZone: {{zoneName}}\nTimes: {{times}}\nPlate: {{plate}}\nEquipment: {{equipment}}',
+      es: 'Pedido de estacionamiento {{orderNo}}\nZona: {{zoneName}}\nHorario: {{times}}\nPlaca: {{plate}}\nEquipo: {{equipment}}',
+    },
+  },
+  price: {
+    title: { en: 'Payment', es: 'Pago' },
+    parking: { en: 'Parking, {{duration}}', es: 'Estancia, {{duration}}' },
+    tax: { en: 'Tax', es: 'Impuesto' },
+    total: { en: 'Total', es: 'Total' },
+    receipt: { en: 'Receipt', es: 'Recibo' },
+    refund: { en: 'Refund', es: 'Reembolso' },
+    deferredRefund: { en: 'Refund once the debit settles', es: 'Reembolso al liquidarse' },
+    sharedPayment: {
+      en: 'This payment also covers other stays in the order.',
+      es: 'Este pago también cubre otras estancias del pedido.',
+    },
+  },
+  timeline: {
+    title: { en: 'Timeline', es: 'Historial' },
+    events: {
+      requested: { en: 'Request sent', es: 'Solicitud enviada' },
+      confirmed: { en: 'Booked', es: 'Reserva hecha' },
+      approved: { en: 'Approved by the port', es: 'Aprobada por el puerto' },
+      rejected: { en: 'Rejected by the port', es: 'Rechazada por el puerto' },
+      withdrawn: { en: 'Request withdrawn', es: 'Solicitud retirada' },
+      expired: { en: 'Expired without a decision', es: 'Venció sin respuesta' },
+      started: { en: 'Stay started', es: 'Empezó la estancia' },
+      completed: { en: 'Stay ended', es: 'Terminó la estancia' },
+      left_early: { en: 'Left early', es: 'Salida anticipada' },
+      cancelled: { en: 'Booking cancelled', es: 'Reserva cancelada' },
+      cancelled_by_staff: { en: 'Cancelled by the port', es: 'Cancelada por el puerto' },
+      cancelled_unpaid: { en: 'Cancelled as unpaid', es: 'Cancelada por falta de pago' },
+      extended: { en: 'Stay extended', es: 'Estancia extendida' },
+      plate_changed: { en: 'Plate changed', es: 'Cambio de placa' },
+      checked_in: { en: 'Checked in at the gate', es: 'Entrada registrada' },
+      checked_out: { en: 'Checked out', es: 'Salida registrada' },
+      payment_failed: { en: 'Charge failed', es: 'Falló el cobro' },
+      payment_returned: { en: 'Debit returned by the bank', es: 'El banco devolvió el débito' },
+      repaid: { en: 'Paid again', es: 'Pagada de nuevo' },
+    },
+  },
+});
