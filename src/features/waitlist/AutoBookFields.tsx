@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '@/contract/paymentMethods';
@@ -39,7 +39,7 @@ function MethodField({ form, methods }: { form: JoinForm; methods: PaymentMethod
         message={t('waitlist.autoBook.needsMethod')}
         action={{
           label: t('waitlist.autoBook.addMethod'),
-          onPress: () => navigation.dispatch(CommonActions.navigate('AddPaymentMethod')),
+          onPress: () => navigation.navigate('AddPaymentMethod'),
         }}
       />
     );

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { WaitlistEntry, WaitlistStatus } from '@/contract/waitlist';
@@ -100,9 +100,7 @@ export function EntryCard({ entry, now }: { entry: WaitlistEntry; now: Date }) {
           variant="tinted"
           className="pt-1"
           label={t('payments.viewBooking')}
-          onPress={() =>
-            navigation.dispatch(CommonActions.navigate('BookingDetail', { bookingId }))
-          }
+          onPress={() => navigation.navigate('BookingDetail', { bookingId })}
         />
       )}
     </Card>

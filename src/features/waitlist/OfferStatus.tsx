@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/src/components/common';
 import { OfferCountdown } from './OfferCountdown';
@@ -18,10 +18,7 @@ export function OfferStatus({ offer }: { offer: Offer }) {
           message={t('waitlist.offer.claimed')}
           action={{
             label: t('payments.viewBooking'),
-            onPress: () =>
-              navigation.dispatch(
-                CommonActions.navigate('BookingDetail', { bookingId: offer.bookingId }),
-              ),
+            onPress: () => navigation.navigate('BookingDetail', { bookingId: offer.bookingId }),
           }}
         />
       );

@@ -17,7 +17,7 @@ export function HeaderLinks() {
           key={name}
           role="button"
           className="min-h-touch justify-center rounded-control px-2 active:bg-muted"
-          onPress={() => navigateSignedIn(name as 'Waitlist')}
+          onPress={() => navigateSignedIn(name)}
         >
           <AppText
             variant="label"

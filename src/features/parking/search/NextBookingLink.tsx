@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Booking, BookingTab } from '@/contract/bookings';
@@ -28,9 +28,7 @@ export function NextBookingLink({ now }: { now: Date }) {
     <Pressable
       role="button"
       className="min-h-touch flex-row items-center gap-2.5 rounded-control bg-primary-tint px-3 py-1.5 active:opacity-70"
-      onPress={() =>
-        navigation.dispatch(CommonActions.navigate('BookingDetail', { bookingId: id }))
-      }
+      onPress={() => navigation.navigate('BookingDetail', { bookingId: id })}
     >
       <Icon name="ticket-outline" color="primary" />
       <View className="flex-1">
