@@ -7,6 +7,7 @@ import * as cameras from '@/src/features/cameras';
 import * as checkout from '@/src/features/checkout';
 import * as feeds from '@/src/features/feeds';
 import * as fleet from '@/src/features/fleet';
+import * as lot from '@/src/features/lot';
 import * as notices from '@/src/features/notices';
 import * as parking from '@/src/features/parking';
 import * as payments from '@/src/features/payments';
@@ -112,6 +113,24 @@ export const STACK_SCREENS: StackScreens = {
 
   // Fleet
   FleetRoster: { component: fleet.FleetRosterScreen, path: 'fleet', access: 'dispatcher' },
+
+  // Lot
+  Approvals: { component: lot.ApprovalsScreen, path: 'staff/approvals', access: 'staff' },
+  Gate: { component: lot.GateScreen, path: 'staff/gate', access: 'staff' },
+  StaffBooking: {
+    component: lot.StaffBookingScreen,
+    path: 'staff/bookings/:bookingId',
+    access: 'staff',
+  },
+  OwedBookings: { component: lot.OwedBookingsScreen, path: 'staff/owed', access: 'staff' },
+  StaffZones: { component: lot.StaffZonesScreen, path: 'staff/zones', access: 'staff' },
+  ZoneEditor: { component: lot.ZoneEditorScreen, path: 'staff/zones/edit', access: 'staff' },
+  StaffZone: { component: lot.StaffZoneScreen, path: 'staff/zones/:zoneId', access: 'staff' },
+  ZoneClosure: {
+    component: lot.ZoneClosureScreen,
+    path: 'staff/zones/:zoneId/closure',
+    access: 'staff',
+  },
 
   // Staff
   StaffMembers: { component: staff.StaffMembersScreen, path: 'staff/members', access: 'staff' },

@@ -107,6 +107,8 @@ export const FIELD_ERROR_CODES = [
 
   // Zones
   'invalid_polygon',
+  'invalid_amount',
+  'invalid_integer',
 
   // Terminals
   'terminal_exists',

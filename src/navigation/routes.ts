@@ -73,6 +73,16 @@ export type StackParams = {
   // Fleet
   FleetRoster: undefined;
 
+  // Lot
+  Approvals: undefined;
+  Gate: undefined;
+  StaffBooking: { bookingId: string };
+  OwedBookings: undefined;
+  StaffZones: undefined;
+  StaffZone: { zoneId: string };
+  ZoneEditor: { zoneId: string } | undefined;
+  ZoneClosure: { zoneId: string };
+
   // Staff
   StaffMembers: undefined;
   StaffActions: undefined;

@@ -84,6 +84,11 @@ export const fieldErrors: Record<FieldErrorCode, Translation> = {
   },
 
   // Zones
+  invalid_amount: {
+    en: 'Enter dollars, such as 5 or 5.50.',
+    es: 'Escribe dólares, como 5 o 5.50.',
+  },
+  invalid_integer: { en: 'Enter a whole number.', es: 'Escribe un número entero.' },
   invalid_polygon: {
     en: 'The outline needs at least 3 corners.',
     es: 'El contorno necesita al menos 3 esquinas.',

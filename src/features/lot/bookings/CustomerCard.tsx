@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { StaffBooking } from '@/contract/lot';
+import { AppText, Button, Card } from '@/src/components/common';
+import { useDevice } from '@/src/device/DeviceContext';
+import { useToast } from '@/src/providers/ToastProvider';
+
+/** A deleted account has no name, company or phone. */
+export function CustomerCard({ user: { name, company, phone } }: Pick<StaffBooking, 'user'>) {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { showToast } = useToast();
+
+  function callCustomer() {
+    return device
+      .openUrl(`tel:${phone}`)
+      .catch(() => showToast(t('bookings.pass.appNotOpened'), 'danger'));
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText variant="row">{name || t('lot.booking.deletedAccount')}</AppText>
+          {company ? <AppText color="secondary">{company}</AppText> : null}
+          {phone ? (
+            <AppText selectable color="secondary">
+              {phone}
+            </AppText>
+          ) : null}
+        </View>
+        {phone ? (
+          <Button
+            variant="tinted"
+            icon="call-outline"
+            label={t('lot.booking.call')}
+            onPress={callCustomer}
+          />
+        ) : null}
+      </View>
+    </Card>
+  );
+}
