@@ -32,6 +32,8 @@ export function updateDemoFeeds(context: ServerContext): Promise<void> {
   return runTransaction(context.db, async ({ $client: client }) => {
     await client.query(`
       set local lock_timeout = 0;
+      set local statement_timeout = 0;
+      set local idle_in_transaction_session_timeout = 0;
       select pg_advisory_xact_lock(hashtext('dev.feed_progress'));
       create table if not exists dev.feed_progress (
         id boolean primary key default true,
