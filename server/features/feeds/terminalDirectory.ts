@@ -6,6 +6,7 @@ import { insertTerminal } from '../terminals/editing';
 import { terminals, type TerminalRow } from '../terminals/tables';
 import { MAX_TERMINALS } from './limits';
 import type { FieldSpec } from './parsing/columns';
+import { memoize } from './parsing/memoize';
 import type { Row } from './parsing/Row';
 
 export const TERMINAL_FIELD: FieldSpec = {
@@ -44,6 +45,7 @@ export async function createTerminalDirectory(
   { terminalId, addTerminals, isDryRun }: DirectoryOptions,
 ): Promise<TerminalDirectory> {
   let index = await loadTerminalIndex(db);
+  const getKey = memoize(toSearchText);
 
   async function addTerminal(name: string): Promise<void> {
     if (isDryRun) {
@@ -64,7 +66,7 @@ export async function createTerminalDirectory(
   return {
     async resolveTerminal(row) {
       const name = row.getText('terminal', 80) ?? '';
-      const key = toSearchText(name) || toSearchText(terminalId ?? row.rejectMissing('terminal'));
+      const key = getKey(name) || getKey(terminalId ?? row.rejectMissing('terminal'));
       if (terminalId && index.get(key)?.id !== terminalId) {
         row.rejectValue('terminal', 'is not the terminal to which this feed is limited');
       }

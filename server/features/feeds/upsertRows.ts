@@ -1,6 +1,6 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from '@/server/db/connection';
 
 interface UpsertRules<Column> {
@@ -10,6 +10,18 @@ interface UpsertRules<Column> {
   getRecency?: (alias: string) => string;
   /** A difference in these columns alone causes no write. */
   uncomparedColumns?: Column[];
+}
+
+/** Instants are sent as epoch seconds, because toISOString would dominate a large import. */
+function encodeValue(column: PgColumn, value: unknown): unknown {
+  if (value instanceof Date) return value.getTime() / 1000;
+  return value === null ? null : column.mapToDriverValue(value);
+}
+
+function formatArrayParameter(column: PgColumn, position: number): string {
+  return column.dataType === 'date'
+    ? `array(select to_timestamp(unnest($${position}::float8[]))::${column.getSQLType()})`
+    : `$${position}::${column.getSQLType()}[]`;
 }
 
 /**
@@ -32,7 +44,7 @@ export async function upsertRows<Table extends PgTable>(
   const compared = updated.filter((name) => !uncomparedColumns.includes(name));
   const formatList = (columnNames: string[], prefix = '') =>
     columnNames.map((name) => `${prefix}"${toSnakeCase(name)}"`).join(', ');
-  const arrays = columns.map(([, column], index) => `$${index + 1}::${column.getSQLType()}[]`);
+  const arrays = columns.map(([, column], index) => formatArrayParameter(column, index + 1));
 
   // The sort also gives concurrent deliveries one lock order.
   const { rowCount } = await db.$client.query(
@@ -45,9 +57,7 @@ export async function upsertRows<Table extends PgTable>(
      where (${formatList(compared, 'stored.')}) is distinct from (${formatList(compared, 'excluded.')})
        ${getRecency ? `and ${getRecency('excluded')} >= ${getRecency('stored')}` : ''}`,
     columns.map(([name, column]) =>
-      rows.map((row: Record<string, unknown>) =>
-        row[name] === null ? null : column.mapToDriverValue(row[name]),
-      ),
+      rows.map((row: Record<string, unknown>) => encodeValue(column, row[name])),
     ),
   );
   return rowCount ?? 0;

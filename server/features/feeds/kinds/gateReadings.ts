@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/contract/rules/portTime';
 import type { Database, Transaction } from '@/server/db/connection';
+import { groupRows } from '@/server/db/rows';
 import { getMedian } from '../median';
 import { changeReadings, upsertReadings, type ReadingValues } from './readings';
 
@@ -105,19 +106,19 @@ async function deriveRange(
 
 /** Collects the times of gate events, then derives the wait and turn times that depend on them. */
 export function createReadingDeriver(db: Database) {
-  const spans = new Map<string, BucketRange & { terminalId: string }>();
+  const bucketsByTerminal = new Map<string, Set<number>>();
   return {
     addEvent(terminalId: string, at: Date): void {
-      const index = Math.floor(at.getTime() / BUCKET_MS);
-      const key = `${terminalId}:${Math.floor(index / SPAN_BUCKETS)}`;
-      const span = spans.get(key) ?? { terminalId, first: index, last: index };
-      span.first = Math.min(span.first, index);
-      span.last = Math.max(span.last, index);
-      spans.set(key, span);
+      const indexes = bucketsByTerminal.get(terminalId) ?? new Set();
+      bucketsByTerminal.set(terminalId, indexes.add(Math.floor(at.getTime() / BUCKET_MS)));
     },
     async deriveReadings(): Promise<void> {
-      for (const { terminalId, ...range } of spans.values()) {
-        await changeReadings(db, terminalId, (tx) => deriveRange(tx, terminalId, range));
+      for (const [terminalId, indexes] of bucketsByTerminal) {
+        const spans = groupRows([...indexes], (index) => Math.floor(index / SPAN_BUCKETS));
+        for (const span of spans.values()) {
+          const range = { first: Math.min(...span), last: Math.max(...span) };
+          await changeReadings(db, terminalId, (tx) => deriveRange(tx, terminalId, range));
+        }
       }
     },
   };

@@ -1,6 +1,7 @@
 import { finished } from 'node:stream/promises';
 import { parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
+import { sumRows } from '@/server/db/rows';
 import {
   describeMissingFields,
   matchColumns,
@@ -24,7 +25,6 @@ const CSV_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  skip_empty_lines: true,
   skip_records_with_error: true,
   // With rtrim too, text after a closing quote would be a fatal error.
   ltrim: true,
@@ -32,8 +32,9 @@ const CSV_OPTIONS = {
 
 interface Header {
   delimiter: string;
-  /** The position among non-empty lines, from 1. */
-  recordNumber: number;
+  line: number;
+  /** The same line by csv-parse's count, in which a quoted CRLF is two line breaks. */
+  parserLine: number;
   cells: string[];
   indexes: ColumnIndexes;
   ignoredColumns: string[];
@@ -44,18 +45,28 @@ function unquoteCell(cell: string): string {
   return cell.replace(/^"([^"]*)" +$/, '$1');
 }
 
+/** The number of lines that a record with `text` spans. */
+function countLines(text: string): number {
+  return 1 + (text.match(LINE_BREAK_PATTERN)?.length ?? 0);
+}
+
+function listHeaderCandidates(firstChunk: Buffer, delimiter: string, layout: RowLayout) {
+  const records = parseSync(firstChunk, { ...CSV_OPTIONS, delimiter, to: MAX_ROWS_TO_HEADER });
+  return records.map((cells, index) => ({
+    delimiter,
+    line: 1 + sumRows(records.slice(0, index), (record) => countLines(record.join(''))),
+    parserLine:
+      1 + sumRows(records.slice(0, index), (record) => record.join('').split(/[\r\n]/).length),
+    cells,
+    labelCount: cells.filter((cell) => /^\p{L}/u.test(cell)).length,
+    ...matchColumns(cells, layout),
+  }));
+}
+
 /** The header is the row, under any delimiter, that names the most fields. */
 function findHeader(firstChunk: Buffer, layout: RowLayout): Header {
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseSync(firstChunk, { ...CSV_OPTIONS, delimiter, to: MAX_ROWS_TO_HEADER }).map(
-      (cells, index) => ({
-        delimiter,
-        recordNumber: index + 1,
-        cells,
-        labelCount: cells.filter((cell) => /^\p{L}/u.test(cell)).length,
-        ...matchColumns(cells, layout),
-      }),
-    ),
+    listHeaderCandidates(firstChunk, delimiter, layout),
   );
   const [header] = candidates.sort(
     (a, b) => b.indexes.size - a.indexes.size || b.labelCount - a.labelCount,
@@ -92,15 +103,15 @@ export function createTableParser(
   const width = header.cells.findLastIndex((cell) => cell !== '') + 1;
   const allowsExtraCells = canDetectShift(header, layout, width);
   let rowCount = 0;
-  // csv-parse's own line count is that of a record's end, and counts a quoted CRLF twice.
-  let recordLineCount = 0;
+  let nextLine = header.line;
+  let hasOpenQuote = false;
 
-  function handleRecord(cells: string[]): null {
-    const line = recordLineCount + parser.info.empty_lines + 1;
+  function handleRecord(cells: string[]): void {
+    const line = nextLine;
     const text = cells.join('');
-    recordLineCount += 1 + (text.match(LINE_BREAK_PATTERN)?.length ?? 0);
+    nextLine += countLines(text);
     rowCount += 1;
-    if (rowCount <= header.recordNumber || text.trim() === '') return null;
+    if (line === header.line || text.trim() === '') return;
     const isShifted = !allowsExtraCells && cells.slice(width).some((cell) => cell !== '');
     onRow({
       location: { line },
@@ -109,26 +120,25 @@ export function createTableParser(
       hasExtraCells: cells.length > header.cells.length,
       ignoredColumns: header.ignoredColumns,
     });
-    return null;
   }
 
+  // csv-parse is slow on rows whose width differs from its first row's, so that is the header.
   const parser = parse({
     ...CSV_OPTIONS,
     delimiter: header.delimiter,
-    on_record: handleRecord,
-    on_skip: () => {
-      onRow({
-        location: { line: recordLineCount + parser.info.empty_lines + 1 },
-        values: {},
-        problem: 'a quote is never closed, so the rest of the file was not read',
-      });
-      return undefined;
-    },
-  }).resume();
+    from_line: header.parserLine,
+  });
+  parser.on('data', handleRecord);
+  // An unclosed quote is the only error that CSV_OPTIONS leave possible.
+  parser.on('skip', () => (hasOpenQuote = true));
 
   return {
     write: (chunk) => new Promise((resolve) => parser.write(chunk, () => resolve())),
-    end: () => finished(parser.end()),
+    async end() {
+      await finished(parser.end());
+      const problem = 'a quote is never closed, so the rest of the file was not read';
+      if (hasOpenQuote) onRow({ location: { line: nextLine }, values: {}, problem });
+    },
     getRowCount: () => rowCount,
   };
 }

@@ -32,7 +32,7 @@ const ZONE_OFFSET_HOURS = new Map(
 
 const DATE = String.raw`(?<date>.{6,}?)(?:T|[ _]|,? (?:at|@|-) )`;
 const ZONE = String.raw` ?(?<zone>[a-z]{1,3})?(?:(?<sign>[+-])(?<offsetHour>\d\d?):?(?<offsetMinute>\d\d)?)?`;
-const MERIDIEM = String.raw` ?(?<meridiem>[ap])\.?m?\.?`;
+const MERIDIEM = String.raw` ?(?<meridiem>[ap])\.?m?\.?(?![a-z])`;
 const SECONDS = String.raw`(?<second>\d\d(?:[.,]\d+)?)`;
 
 const TIMESTAMP_PATTERNS = [
