@@ -57,7 +57,7 @@ export function usePaymentRecovery(): void {
       });
       return;
     }
-    const { status, orderNo, amountCents } = outcome.result.payment;
+    const { status, orderNo, amountCents, bookingId } = outcome.result.payment;
     const kind = status === 'authorized' || status === 'voided' ? 'requested' : 'paid';
     const shouldOpenBooking = await showConfirm({
       title: t(`payments.recovery.${kind}.title`),
@@ -68,7 +68,7 @@ export function usePaymentRecovery(): void {
       confirmLabel: t('payments.viewBooking'),
       cancelLabel: t('common.close'),
     });
-    if (shouldOpenBooking) navigation.navigate('Inbox');
+    if (shouldOpenBooking) navigation.navigate('BookingDetail', { bookingId });
   });
   useEffect(() => addOutcomeListener(null, (outcome) => void announceOutcome(outcome)), []);
 

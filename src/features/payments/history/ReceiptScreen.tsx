@@ -86,7 +86,9 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
               <Button
                 variant="tinted"
                 label={t('payments.viewBooking')}
-                onPress={() => navigation.navigate('Inbox')}
+                onPress={() =>
+                  navigation.navigate('BookingDetail', { bookingId: receipt.bookingId })
+                }
               />
             </>
           )}

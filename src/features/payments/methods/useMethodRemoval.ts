@@ -38,8 +38,8 @@ export function useMethodRemoval(method: PaymentMethod) {
       cancelLabel: t('common.close'),
     });
     if (!shouldNavigate) return;
-    if (hasRequests) navigation.navigate('Inbox');
-    else navigation.navigate('Inbox');
+    if (hasRequests) navigation.navigate('Bookings', { tab: 'requests' });
+    else navigation.navigate('Waitlist');
   }
 
   async function removeMethod() {
