@@ -1,5 +1,6 @@
 import { bookingReplies } from './bookings';
 import { fleetReplies } from './fleet';
+import { liveReplies } from './live';
 import { noticeReplies } from './notices';
 import { paymentReplies } from './payments';
 import { portReplies } from './port';
@@ -10,6 +11,7 @@ import { zoneReplies } from './zones';
 export const CANNED_REPLIES = {
   ...bookingReplies,
   ...fleetReplies,
+  ...liveReplies,
   ...noticeReplies,
   ...paymentReplies,
   ...portReplies,
