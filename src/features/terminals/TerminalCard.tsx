@@ -34,7 +34,14 @@ function Duration({ label, minutes, color, isProminent = false }: DurationProps)
   );
 }
 
-export function TerminalCard({ terminal, onPress }: { terminal: Terminal; onPress?: () => void }) {
+interface TerminalCardProps {
+  terminal: Terminal;
+  /** Defaults to the terminal's name. */
+  title?: string;
+  onPress?: () => void;
+}
+
+export function TerminalCard({ terminal, title, onPress }: TerminalCardProps) {
   const { t } = useTranslation();
   const formatUpcomingTime = useUpcomingTime();
   const now = useServerNow();
@@ -45,7 +52,7 @@ export function TerminalCard({ terminal, onPress }: { terminal: Terminal; onPres
 
   return (
     <Card onPress={onPress}>
-      <TerminalHeading terminal={terminal} />
+      <TerminalHeading terminal={terminal} title={title} />
       <View className="flex-row flex-wrap items-end gap-x-4 gap-y-2 pb-1">
         {status === 'closed' ? (
           <AppText variant="heading" className="grow basis-28 self-center">

@@ -12,14 +12,19 @@ export const STATUS_STYLES: Record<TerminalStatus | 'open', { tone: Tone; icon: 
   open: { tone: 'info', icon: 'lock-open-outline' },
 };
 
-export function TerminalHeading({ terminal }: { terminal: Terminal }) {
+interface TerminalHeadingProps {
+  terminal: Terminal;
+  title?: string;
+}
+
+export function TerminalHeading({ terminal, title = terminal.name }: TerminalHeadingProps) {
   const { t } = useTranslation();
   // With neither readings nor published hours, nothing is known about the gate.
   const status = terminal.status ?? (terminal.hours ? 'open' : null);
   return (
     <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
       <AppText variant="title" className="grow basis-1/2">
-        {terminal.name}
+        {title}
       </AppText>
       {status && <Badge {...STATUS_STYLES[status]} label={t(`terminals.status.${status}`)} />}
     </View>

@@ -16,6 +16,8 @@ import { PanelState } from './PanelState';
 import { useMapCenter } from './useMapCenter';
 import { WeatherCard } from './WeatherCard';
 
+const MAP_RADIUS_KM = 7;
+
 function toPolylines({ id, geometry, flow }: RoadSegment) {
   const lines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
   return lines.map((line, index) => ({
@@ -58,14 +60,15 @@ export function TrafficScreen() {
 
   return (
     <Screen title={t('traffic.title')} fetchedAt={trafficQuery.fulfilledTimeStamp}>
+      <WeatherCard query={weatherQuery} />
       <PortMap
+        radiusKm={MAP_RADIUS_KM}
         label={t('traffic.map')}
         center={center}
         recenterKey={recenterKey}
         polylines={polylines}
         pins={pins}
       >
-        <WeatherCard query={weatherQuery} />
         {/* The bottom edge stays clear for the map provider's attribution. */}
         <View className="absolute bottom-8 right-3 gap-3">
           <IconButton

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { toPortTime } from '@/contract/rules/portTime';
 import type { Weather } from '@/contract/weather';
 import { AppText, DetailRow, Icon, UpdateTime } from '@/src/components/common';
-import { FLOATING_SHADOW } from '@/src/constants/layout';
 import { useFormat } from '@/src/hooks/useFormat';
 import { usePort } from '@/src/hooks/usePort';
 import { useSettings } from '@/src/hooks/useSettings';
@@ -49,10 +48,7 @@ function WeatherReport({ weather }: { weather: Weather }) {
 
 export function WeatherCard({ query }: { query: PanelQuery<Weather> }) {
   return (
-    <View
-      className="absolute left-3 right-3 top-3 gap-1.5 rounded-card bg-card p-3"
-      style={FLOATING_SHADOW}
-    >
+    <View className="gap-1 border-b border-border px-4 py-3">
       {query.currentData && <WeatherReport weather={query.currentData} />}
       <PanelState query={query} />
     </View>

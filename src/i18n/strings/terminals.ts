@@ -2,6 +2,7 @@ import { defineStrings } from '../defineStrings';
 
 export const terminals = defineStrings({
   terminal: { en: 'Terminal', es: 'Terminal' },
+  gateStatus: { en: 'Gate status', es: 'Estado de la entrada' },
   total: { en: 'Total time', es: 'Tiempo total' },
   wait: { en: 'Pre-gate wait', es: 'En la fila' },
   turn: { en: 'Turn time', es: 'En terminal' },
@@ -49,8 +50,8 @@ export const terminals = defineStrings({
     showAll: { en: 'Show all {{count}} hours', es: 'Ver las {{count}} horas' },
     showFewer: { en: 'Show fewer hours', es: 'Ver menos horas' },
     method: {
-      en: "From recent weeks, not today's line. About 1 day in 10 takes longer than a slow day.",
-      es: 'Según las últimas semanas, no la fila de hoy. Cerca de 1 de cada 10 días tarda más que un día lento.',
+      en: "Based on recent weeks, not today's line.",
+      es: 'Según las últimas semanas, no la fila de hoy.',
     },
     tooLittleHistory: {
       en: 'Not enough history yet to suggest a time.',

@@ -52,7 +52,7 @@ export function TerminalDetailScreen({ route }: ScreenProps<'TerminalDetail'>) {
       fetchedAt={(isListNewer ? list : query).fulfilledTimeStamp}
     >
       <ScreenScroll onRefresh={query.refetch}>
-        {summary && <TerminalCard terminal={summary} />}
+        {summary && <TerminalCard terminal={summary} title={t('terminals.gateStatus')} />}
         <QueryState query={query}>
           {({ cameras, samples, forecast, gateHours }) => (
             <>
