@@ -34,6 +34,13 @@ function Duration({ label, minutes, color, isProminent = false }: DurationProps)
   );
 }
 
+/** Once a cached opening or closing time has passed, the state of the gate is unknown. */
+function omitOutdatedGateState(terminal: Terminal, now: Date): Terminal {
+  const changesAt = terminal.opensAt ?? terminal.closesAt;
+  if (changesAt === null || new Date(changesAt) > now) return terminal;
+  return { ...terminal, status: null, hours: '', opensAt: null, closesAt: null };
+}
+
 interface TerminalCardProps {
   terminal: Terminal;
   /** Defaults to the terminal's name. */
@@ -41,10 +48,11 @@ interface TerminalCardProps {
   onPress?: () => void;
 }
 
-export function TerminalCard({ terminal, title, onPress }: TerminalCardProps) {
+export function TerminalCard({ terminal: fetchedTerminal, title, onPress }: TerminalCardProps) {
   const { t } = useTranslation();
   const formatUpcomingTime = useUpcomingTime();
   const now = useServerNow();
+  const terminal = omitOutdatedGateState(fetchedTerminal, now);
   const { status, opensAt, closesAt, updatedAt } = terminal;
   const isCurrent = status !== 'closed' && updatedAt !== null && !isStale(updatedAt, now);
   const partColor = isCurrent ? 'foreground' : 'secondary';

@@ -14,7 +14,7 @@ export const traffic = defineStrings({
   flow: {
     free: { en: 'Moving', es: 'Fluido' },
     slow: { en: 'Slow', es: 'Lento' },
-    jammed: { en: 'Jammed', es: 'Detenido' },
+    jammed: { en: 'Jammed', es: 'Muy lento' },
     unknown: { en: 'No data', es: 'Sin datos' },
   },
   roads: { en: 'Road speeds', es: 'Velocidades' },

@@ -45,6 +45,12 @@ describe('a terminal card', () => {
     expect(card).toHaveTextContent(/Carril 3 cerrado/);
   });
 
+  test('does not show a status from before the gate closed', async () => {
+    const card = await renderCard({ closesAt: toJuneInstant('03:00') });
+
+    expect(card).not.toHaveTextContent(/Normal|Open|Closes/);
+  });
+
   test('hides an expired notice', async () => {
     const card = await renderCard({ notice: { ...NOTICE, expiresAt: toJuneInstant('04:00') } });
 
