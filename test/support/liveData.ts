@@ -36,11 +36,11 @@ export async function addCamera(server, fields = {}) {
   return camera;
 }
 
-export async function setSnapshot(server, camera, content) {
+export async function setSnapshot(server, camera, image, thumbnail = `${image} thumbnail`) {
   const snapshot = {
     capturedAt: server.context.clock.now(),
-    image: Buffer.from(content),
-    thumbnail: Buffer.from(`${content} thumbnail`),
+    image: Buffer.from(image),
+    thumbnail: Buffer.from(thumbnail),
   };
   await server.context.db
     .insert(cameraSnapshots)

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createFeedKey } from '@/server/features/feeds/keys';
 import {
   addCamera,
   addReadings,
@@ -6,7 +7,7 @@ import {
   buildShifts,
   setSnapshot,
 } from '@/test/support/liveData';
-import { parsePortTime } from '@/test/support/parking';
+import { parsePortTime, TEST_NOW } from '@/test/support/parking';
 import { setUpTestServer } from '@/test/support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -42,8 +43,13 @@ describe.each([
     expect((await revalidate()).status).toBe(304);
   });
 
-  test('shows a new reading', async () => {
-    await addReadings(server, terminal, [['2027-05-31 11:59', 15, 40]]);
+  test('shows a feed delivery', async () => {
+    const { key } = await createFeedKey(server.context, { kind: 'terminal-times', name: 'Gate' });
+    const reading = { observedAt: TEST_NOW, pregateWaitMin: 15, turnTimeMin: 40 };
+
+    await server.guest.post('/feeds/terminal-times', [{ terminal: terminal.name, ...reading }], {
+      authorization: `Bearer ${key}`,
+    });
 
     expect((await getRevalidatedTerminal()).totalMin).toBe(55);
   });
