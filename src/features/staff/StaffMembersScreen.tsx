@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useListStaffMembersInfiniteQuery } from '@/src/api/staff';
-import { Button, EmptyState, QueryList, Screen, Sheet } from '@/src/components/common';
+import { Banner, Button, EmptyState, QueryList, Screen, Sheet } from '@/src/components/common';
 import { AppointmentForm } from './AppointmentForm';
 import { StaffMemberRow } from './StaffMemberRow';
 
@@ -29,6 +30,13 @@ export function StaffMembersScreen() {
         query={query}
         getKey={({ id }) => id}
         renderItem={(member) => <StaffMemberRow member={member} isRemovable={!hasOneMember} />}
+        footer={
+          hasOneMember && (
+            <View className="px-4 pt-2">
+              <Banner message={t('staff.members.onlyMember')} />
+            </View>
+          )
+        }
         empty={<EmptyState icon="people-outline" title={t('staff.members.empty')} />}
       />
       <Sheet title={t('staff.members.appoint')} isOpen={isSheetOpen} onClose={closeSheet}>

@@ -19,8 +19,8 @@ export const settings = defineStrings({
   notices: {
     title: { en: 'Push and e-mail notices', es: 'Notificaciones y correos' },
     inboxNote: {
-      en: 'Your inbox in the app always gets every notice.',
-      es: 'Todos los avisos llegan siempre a la bandeja de la app.',
+      en: 'You can always read every notice in the app.',
+      es: 'Siempre puedes leer todos los avisos en la app.',
     },
     waitlist: {
       label: { en: 'Waitlist offers', es: 'Ofertas de la lista de espera' },

@@ -5,6 +5,10 @@ export const staff = defineStrings({
   members: {
     title: { en: 'Staff members', es: 'Personal' },
     empty: { en: 'No staff members', es: 'No hay personal' },
+    onlyMember: {
+      en: 'You are the only staff member. Appoint a second one, so that requests get answered while you are away.',
+      es: 'Eres el único miembro del personal. Nombra a otro para que alguien atienda las solicitudes cuando no estés.',
+    },
     you: { en: '{{name}} (you)', es: '{{name}} (tú)' },
     appoint: { en: 'Appoint a staff member', es: 'Nombrar a alguien' },
     appointMessage: {

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { listDeletionBlockers, type DeletionBlockers } from '@/contract/account';
 import { Card, Divider, MenuRow, Section, type IconName } from '@/src/components/common';
 import { useFormat } from '@/src/hooks/useFormat';
+import type { StackParams } from '@/src/navigation/routes';
 
 interface BlockerLink {
   icon: IconName;
-  screenName: string;
-  params?: object;
+  screenName: keyof StackParams;
+  params?: StackParams['Bookings'];
 }
 
 const BLOCKER_LINKS: Record<keyof DeletionBlockers, BlockerLink> = {

@@ -15,11 +15,14 @@ interface MenuGroup {
   items: { screenName: MenuScreenName; icon: IconName; labelKey: ParseKeys }[];
 }
 
-const MENU_GROUPS: MenuGroup[] = [
+// `satisfies` keeps the keys narrow: `t` is very slow to type-check against the union of all keys.
+const MENU_GROUPS = [
   {
     titleKey: 'account.groups.port',
     role: 'staff',
     items: [
+      { screenName: 'StaffTerminals', icon: 'cube-outline', labelKey: 'staffTerminals.title' },
+      { screenName: 'FeedHealth', icon: 'pulse-outline', labelKey: 'feeds.title' },
       { screenName: 'StaffMembers', icon: 'people-outline', labelKey: 'staff.members.title' },
       { screenName: 'StaffActions', icon: 'list-outline', labelKey: 'staff.log.title' },
     ],
@@ -27,14 +30,32 @@ const MENU_GROUPS: MenuGroup[] = [
   {
     titleKey: 'account.groups.fleet',
     role: 'dispatcher',
-    items: [{ screenName: 'FleetRoster', icon: 'people-outline', labelKey: 'fleet.title' }],
+    items: [
+      { screenName: 'FleetRoster', icon: 'people-outline', labelKey: 'fleet.title' },
+      {
+        screenName: 'Statement',
+        icon: 'document-text-outline',
+        labelKey: 'payments.statement.title',
+      },
+    ],
   },
   {
     titleKey: 'account.groups.parking',
-    items: [{ screenName: 'Inbox', icon: 'notifications-outline', labelKey: 'notices.title' }],
+    items: [
+      { screenName: 'Bookings', icon: 'calendar-outline', labelKey: 'bookings.title' },
+      { screenName: 'Waitlist', icon: 'hourglass-outline', labelKey: 'waitlist.title' },
+      { screenName: 'Inbox', icon: 'notifications-outline', labelKey: 'notices.title' },
+    ],
   },
-];
+  {
+    titleKey: 'account.groups.payments',
+    items: [
+      { screenName: 'PaymentMethods', icon: 'card-outline', labelKey: 'payments.methods.title' },
+      { screenName: 'PaymentHistory', icon: 'receipt-outline', labelKey: 'payments.history.title' },
+    ],
+  },
+] satisfies MenuGroup[];
 
-export function listMenuGroups(role: Role): MenuGroup[] {
+export function listMenuGroups(role: Role) {
   return MENU_GROUPS.filter((group) => !group.role || group.role === role);
 }
