@@ -9,5 +9,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each worker opens its own pools, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
+    // No test mocks a module, and loading the server again for each file would take seconds.
+    isolate: false,
   },
 });
