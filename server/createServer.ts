@@ -9,7 +9,7 @@ import { createErrorHandler } from './http/errorHandler';
 import { createAddressRateLimiter } from './http/rateLimits';
 import { allRoutes } from './routes';
 
-export function createServer(context: ServerContext): Express {
+export function createServer(context: ServerContext, routes = allRoutes): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY_HOPS);
   app.use(helmet());
@@ -19,7 +19,7 @@ export function createServer(context: ServerContext): Express {
   });
   app.use(createAddressRateLimiter(context.settings.REQUESTS_PER_MINUTE));
   app.use(compression());
-  app.use('/api', createApiRouter(context, allRoutes));
+  app.use('/api', createApiRouter(context, routes));
   app.use(() => {
     throw new ApiError('not_found', 'Route not found');
   });

@@ -413,8 +413,10 @@ CREATE INDEX "bookings_user_start" ON "bookings" USING btree ("user_id","start",
 CREATE INDEX "bookings_user_status" ON "bookings" USING btree ("user_id","status","start","id");--> statement-breakpoint
 CREATE INDEX "bookings_order" ON "bookings" USING btree ("order_no");--> statement-breakpoint
 CREATE INDEX "bookings_plate" ON "bookings" USING btree ("plate","end");--> statement-breakpoint
-CREATE INDEX "bookings_live" ON "bookings" USING btree ("status","start") WHERE "bookings"."status" in ('held', 'pending_approval', 'confirmed', 'active');--> statement-breakpoint
-CREATE INDEX "bookings_on_site" ON "bookings" USING btree ("end") WHERE "bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null;--> statement-breakpoint
+CREATE INDEX "bookings_booked" ON "bookings" USING btree ("start","id") WHERE "bookings"."status" in ('confirmed', 'active');--> statement-breakpoint
+CREATE INDEX "bookings_expected" ON "bookings" USING btree ("start","id") WHERE "bookings"."status" in ('confirmed', 'active') and "bookings"."checked_in_at" is null;--> statement-breakpoint
+CREATE INDEX "bookings_unconfirmed" ON "bookings" USING btree ("status","start") WHERE "bookings"."status" in ('held', 'pending_approval');--> statement-breakpoint
+CREATE INDEX "bookings_on_site" ON "bookings" USING btree ("status","end","id") WHERE "bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null;--> statement-breakpoint
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("start","id") WHERE "bookings"."owed_cents" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_space_in_use" ON "bookings" USING btree ("zone_id","space_no") WHERE "bookings"."status" = 'active' or ("bookings"."checked_in_at" is not null and "bookings"."checked_out_at" is null);--> statement-breakpoint
 CREATE INDEX "cameras_terminal" ON "cameras" USING btree ("terminal_id");--> statement-breakpoint

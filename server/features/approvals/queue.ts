@@ -4,7 +4,7 @@ import type { Approval } from '@/contract/lot';
 import type { Page, PageQuery } from '@/contract/primitives';
 import type { Queryable } from '@/server/db/connection';
 import { getFirstRow, groupRows, sumRows } from '@/server/db/rows';
-import { paginateByStart } from '../bookings/listing';
+import { paginateBookings } from '../bookings/listing';
 import { bookings } from '../bookings/tables';
 import { selectStaffBookings, toStaffBooking } from '../gate/staffBookings';
 
@@ -15,7 +15,7 @@ export async function listApprovals(
   db: Queryable,
   query: PageQuery,
 ): Promise<Page<Approval> & { totalCount: number }> {
-  const pagination = paginateByStart(query, 'asc');
+  const pagination = paginateBookings(query, 'start', 'asc');
   const firstBookingIds = db
     .selectDistinctOn([bookings.checkoutId], { id: bookings.id })
     .from(bookings)

@@ -1,9 +1,9 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Booking, BookingStatus, BookingTab } from '@/contract/bookings';
 import type { Page, PageQuery } from '@/contract/primitives';
+import { toSearchText } from '@/contract/rules/searchText';
 import type { Queryable } from '@/server/db/connection';
 import { paginateByTime } from '@/server/db/pagination';
-import { toSearchText } from '@/server/db/searchText';
 import { selectBookings } from './queries';
 import { bookings, isVisibleBooking, type BookingRow } from './tables';
 import { toBooking } from './views';
@@ -15,12 +15,16 @@ const TAB_STATUSES: Record<BookingTab, BookingStatus[]> = {
   requests: ['pending_approval', 'rejected', 'expired'],
 };
 
-export function paginateByStart(query: PageQuery, direction: 'asc' | 'desc') {
+export function paginateBookings(
+  query: PageQuery,
+  column: 'start' | 'end',
+  direction: 'asc' | 'desc',
+) {
   return paginateByTime<BookingRow>(query, {
-    time: bookings.start,
+    time: bookings[column],
     id: bookings.id,
     direction,
-    getTime: ({ start }) => start,
+    getTime: (booking) => booking[column],
   });
 }
 
@@ -38,8 +42,9 @@ export async function listOwnBookings(
   query: PageQuery & { tab?: BookingTab; search?: string },
 ): Promise<Page<Booking>> {
   const { tab, search } = query;
-  const pagination = paginateByStart(
+  const pagination = paginateBookings(
     query,
+    'start',
     tab === 'active' || tab === 'upcoming' ? 'asc' : 'desc',
   );
   const rows = await selectBookings(db)

@@ -19,6 +19,9 @@ export const bookingRecordColumns = {
   zoneLon: zones.lon,
 };
 
+/** Every writer locks rows in this order, so that two writers cannot deadlock. */
+export const BOOKING_ORDER = [bookings.start, bookings.plate, bookings.id];
+
 export function selectBookings(db: Queryable) {
   return db
     .select(bookingRecordColumns)
@@ -28,7 +31,9 @@ export function selectBookings(db: Queryable) {
 
 /** Lists the matching bookings by start. */
 export function findBookings(db: Queryable, where: SQL | undefined) {
-  return selectBookings(db).where(where).orderBy(bookings.start, bookings.plate, bookings.id);
+  return selectBookings(db)
+    .where(where)
+    .orderBy(...BOOKING_ORDER);
 }
 
 /** `findBookings`, with the rows locked. */

@@ -1,6 +1,7 @@
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { MINUTE_MS } from '@/contract/rules/portTime';
 import type { StorageContext } from '@/server/context';
+import { updateRows } from '@/server/db/preparedWrites';
 import { runTransaction } from '@/server/db/transaction';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
 import { createNotices } from '../notices/createNotices';
@@ -43,15 +44,7 @@ function sendReminderBatch(
     );
     const stays = await lockBookings(tx, isDue).limit(SWEEP_BATCH_SIZE);
     if (stays.length === 0) return 0;
-    await tx
-      .update(bookings)
-      .set({ [reminder.flag]: false })
-      .where(
-        inArray(
-          bookings.id,
-          stays.map(({ id }) => id),
-        ),
-      );
+    await updateRows(tx, bookings, stays, { [reminder.flag]: false });
     await createNotices(
       { tx, now },
       stays.map((stay) => buildBookingNotice(reminder.kind, [stay])),

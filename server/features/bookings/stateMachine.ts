@@ -1,6 +1,6 @@
 import { clamp } from 'date-fns/clamp';
-import { inArray } from 'drizzle-orm';
 import { BOOKING_STATUSES, type TimelineEvent } from '@/contract/bookings';
+import { insertRow, updateRows } from '@/server/db/preparedWrites';
 import { ApiError } from '@/server/http/ApiError';
 import { getOverstayWindow } from '../capacity/overstays';
 import type { CapacityScope } from '../capacity/scope';
@@ -100,15 +100,7 @@ export async function applyBookingEvent(
     });
   }
 
-  await tx
-    .update(bookings)
-    .set(update)
-    .where(
-      inArray(
-        bookings.id,
-        targets.map(({ id }) => id),
-      ),
-    );
-  if (timelineRows.length > 0) await tx.insert(bookingEvents).values(timelineRows);
+  await updateRows(tx, bookings, targets, update);
+  for (const row of timelineRows) await insertRow(tx, bookingEvents, row);
   return updated;
 }

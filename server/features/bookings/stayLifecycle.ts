@@ -1,5 +1,6 @@
 import { and, eq, gt, inArray, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { StorageContext } from '@/server/context';
+import { updateRows } from '@/server/db/preparedWrites';
 import { getFirstRow } from '@/server/db/rows';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
@@ -91,7 +92,7 @@ async function startStaysInZone(scope: CapacityScope, zoneId: string): Promise<v
     }
     const spaceNo = freeNumbers.shift();
     if (spaceNo) {
-      await tx.update(bookings).set({ spaceNo }).where(eq(bookings.id, stay.id));
+      await updateRows(tx, bookings, [stay], { spaceNo });
       numbered.push({ ...stay, spaceNo });
     } else if (started.includes(stay)) {
       await notifyStaffOf(scope, 'staff_no_space_number', [stay]);

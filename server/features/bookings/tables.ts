@@ -79,10 +79,16 @@ export const bookings = pgTable(
       index('bookings_user_status').on(table.userId, table.status, table.start, table.id),
       index('bookings_order').on(table.orderNo),
       index('bookings_plate').on(table.plate, table.end),
-      index('bookings_live')
+      index('bookings_booked')
+        .on(table.start, table.id)
+        .where(sql`${table.status} in ('confirmed', 'active')`),
+      index('bookings_expected')
+        .on(table.start, table.id)
+        .where(sql`${table.status} in ('confirmed', 'active') and ${table.checkedInAt} is null`),
+      index('bookings_unconfirmed')
         .on(table.status, table.start)
-        .where(sql`${table.status} in ('held', 'pending_approval', 'confirmed', 'active')`),
-      index('bookings_on_site').on(table.end).where(isOnSite),
+        .where(sql`${table.status} in ('held', 'pending_approval')`),
+      index('bookings_on_site').on(table.status, table.end, table.id).where(isOnSite),
       index('bookings_owed')
         .on(table.start, table.id)
         .where(sql`${table.owedCents} > 0`),
@@ -101,7 +107,7 @@ export type BookingRow = typeof bookings.$inferSelect;
 export type NewBooking = typeof bookings.$inferInsert;
 
 // Literal values, so that the planner can match the partial indexes above in prepared queries.
-export const isLiveBooking = sql`${bookings.status} in ('held', 'pending_approval', 'confirmed', 'active')`;
+export const isLiveBooking = sql`(${bookings.status} in ('held', 'pending_approval') or ${bookings.status} in ('confirmed', 'active'))`;
 export const isVisibleBooking = sql`${bookings.status} not in ('held', 'released', 'merged')`;
 export const isOnSite = sql`(${bookings.checkedInAt} is not null and ${bookings.checkedOutAt} is null)`;
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type TimeWindow } from '@/contract/rules/portTime';
+import type { TimeWindow } from '@/contract/rules/portTime';
 import type { StorageContext } from '@/server/context';
 import { lockZoneLedger } from '@/server/db/locks';
 import { getFirstRow } from '@/server/db/rows';
@@ -12,18 +12,28 @@ import type { CapacityScope } from './scope';
 import { getPeakUse, loadZoneUsages } from './usage';
 
 /** The ledger's CHECK sees neither overstays nor a size reduced earlier today. */
-async function assertNearTermCapacity(
+async function assertExactCapacity(
   { tx, now }: CapacityScope,
   zoneId: string,
-  taken: TimeWindow[],
+  windows: TimeWindow[],
 ): Promise<void> {
-  const nearTermEndMs = Math.ceil(getOverstayHorizon(now).getTime() / DAY_MS) * DAY_MS;
-  const windows = taken.filter(({ start }) => start.getTime() < nearTermEndMs);
-  if (windows.length === 0) return;
   const zone = await getZone(tx, zoneId);
   const usage = getFirstRow(await loadZoneUsages(tx, [zone], windows, now));
   if (windows.some((window) => getPeakUse(usage, window) > zone.totalSpaces))
     throw createZoneFullError();
+}
+
+async function writeDeltas(
+  scope: CapacityScope,
+  zoneId: string,
+  deltasByDay: Map<number, number[]>,
+): Promise<void> {
+  const { hasLooseBound } = await addLedgerDeltas(scope.tx, zoneId, deltasByDay);
+  const horizon = getOverstayHorizon(scope.now);
+  const uncheckedWindows = listPositiveWindows(deltasByDay).filter(
+    ({ start }) => hasLooseBound || start < horizon,
+  );
+  if (uncheckedWindows.length > 0) await assertExactCapacity(scope, zoneId, uncheckedWindows);
 }
 
 async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<void> {
@@ -44,8 +54,7 @@ async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<v
   // Work that takes a space has already locked the zone.
   if (!takesSpace) await lockZone(scope.tx, zoneId);
   await lockZoneLedger(scope.tx, zoneId);
-  if (takesSpace || freesSpace) await addLedgerDeltas(scope.tx, zoneId, deltasByDay);
-  if (takesSpace) await assertNearTermCapacity(scope, zoneId, listPositiveWindows(deltasByDay));
+  if (takesSpace || freesSpace) await writeDeltas(scope, zoneId, deltasByDay);
   if (freedWindows.length > 0) await offerFreeSpaces(scope, zoneId, freedWindows);
 }
 

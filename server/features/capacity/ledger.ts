@@ -14,23 +14,23 @@ export function createZoneFullError(fullDates: string[] = []): ApiError {
   });
 }
 
-const selectLedgerDays = definePreparedQuery('select_ledger_days', (db) =>
-  db
+type LedgerDay = [day: number, peak: number, counts: number[] | null];
+
+// One JSON value for each zone decodes several times faster than one row for each day.
+const selectLedgerDays = definePreparedQuery('select_ledger_days', (db) => {
+  const { zoneId, day, peak, counts } = capacityDays;
+  const detailedCounts = sql`case when ${day} = any(${sql.placeholder('detailedDays')}) then ${counts} end`;
+  return db
     .select({
-      zoneId: capacityDays.zoneId,
-      day: capacityDays.day,
-      peak: capacityDays.peak,
-      counts: sql<
-        number[] | null
-      >`case when ${capacityDays.day} = any(${sql.placeholder('detailedDays')})
-        then to_json(${capacityDays.counts}) end`,
+      zoneId,
+      days: sql<LedgerDay[]>`json_agg(json_build_array(${day}, ${peak}, ${detailedCounts}))`,
     })
     .from(capacityDays)
     .where(
-      sql`${capacityDays.day} = any(${sql.placeholder('days')})
-        and ${capacityDays.zoneId} = any(${sql.placeholder('zoneIds')})`,
-    ),
-);
+      sql`${day} = any(${sql.placeholder('days')}) and ${zoneId} = any(${sql.placeholder('zoneIds')})`,
+    )
+    .groupBy(zoneId);
+});
 
 /** Reads the peak of each of `days`, and the quarter-hour counts of `detailedDays` only. */
 export function readLedgerDays(
@@ -48,25 +48,30 @@ const ADD_DELTAS_SQL = `
   on conflict (day, zone_id) do update set (counts, peak) = (
     select array_agg(used + added order by index), max(used + added)
     from unnest(ledger.counts, excluded.counts) with ordinality as quarter(used, added, index)
-  )`;
+  )
+  returning spaces > (select total_spaces from zones where id = $1) as "hasLooseBound"`;
 
-/** Adds `deltasByDay` to a zone's counts in one statement. The caller holds the ledger lock. */
+/**
+ * Adds `deltasByDay` to a zone's counts in one statement. The caller holds the ledger lock.
+ * `hasLooseBound` is true when the CHECK of some day allows more than the zone's size.
+ */
 export async function addLedgerDeltas(
   tx: Transaction,
   zoneId: string,
   deltasByDay: Map<number, number[]>,
-): Promise<void> {
+): Promise<{ hasLooseBound: boolean }> {
   const deltas = [...deltasByDay].map(([day, counts]) => ({
     day,
     counts,
     peak: Math.max(...counts),
   }));
   try {
-    await tx.$client.query({
+    const { rows } = await tx.$client.query<{ hasLooseBound: boolean }>({
       name: 'add_ledger_deltas',
       text: ADD_DELTAS_SQL,
       values: [zoneId, JSON.stringify(deltas)],
     });
+    return { hasLooseBound: rows.some(({ hasLooseBound }) => hasLooseBound) };
   } catch (error) {
     throw isConstraintViolation(error, CAPACITY_CONSTRAINT) ? createZoneFullError() : error;
   }

@@ -1,4 +1,4 @@
-import { and, eq, lte, or, sql, type Placeholder } from 'drizzle-orm';
+import { sql, type Placeholder } from 'drizzle-orm';
 import { HOUR_MS } from '@/contract/rules/portTime';
 import type { Queryable } from '@/server/db/connection';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
@@ -26,7 +26,8 @@ export function getOverstayWindow(booking: OnSiteBooking, now: Date): ZoneWindow
 
 /** The SQL condition for the bookings that have an overstay window. */
 export function isOverstayingAt(now: Date | Placeholder) {
-  return sql`${and(isOnSite, or(lte(bookings.end, sql`${now}`), eq(bookings.status, sql`'cancelled'`)))}`;
+  const hasEnded = sql`${bookings.status} in ('active', 'completed') and ${bookings.end} <= ${now}`;
+  return sql`(${isOnSite} and (${bookings.status} = 'cancelled' or (${hasEnded})))`;
 }
 
 const selectOverstays = definePreparedQuery('select_overstays', (db) => {

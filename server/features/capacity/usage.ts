@@ -43,9 +43,12 @@ async function loadUsages(
   const usages = new Map<string, ZoneUsage>(
     zones.map((zone) => [zone.id, { zone, countsByDay: new Map(), peaksByDay: new Map() }]),
   );
-  for (const { zoneId, day, peak, counts } of rows) {
-    if (counts) usages.get(zoneId)?.countsByDay.set(day, counts);
-    else usages.get(zoneId)?.peaksByDay.set(day, peak);
+  for (const { zoneId, days } of rows) {
+    const usage = usages.get(zoneId);
+    for (const [day, peak, counts] of days) {
+      if (counts) usage?.countsByDay.set(day, counts);
+      else usage?.peaksByDay.set(day, peak);
+    }
   }
   for (const overstay of overstays) {
     const usage = usages.get(overstay.zoneId);

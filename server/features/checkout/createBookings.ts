@@ -4,10 +4,10 @@ import type { CheckoutInput, CheckoutResult } from '@/contract/checkout';
 import type { EquipmentSize } from '@/contract/primitives';
 import type { TimeWindow } from '@/contract/rules/portTime';
 import { calculateStayPrice } from '@/contract/rules/price';
+import { toSearchText } from '@/contract/rules/searchText';
 import { getCancelDeadline } from '@/contract/rules/stay';
 import type { ServerContext } from '@/server/context';
 import { getFirstRow } from '@/server/db/rows';
-import { toSearchText } from '@/server/db/searchText';
 import { ApiError, createValidationError } from '@/server/http/ApiError';
 import { assertPlatesFree } from '../bookings/plates';
 import { START_REMINDER_LEAD_MS } from '../bookings/reminders';
@@ -100,7 +100,8 @@ function buildDraft(
   };
 }
 
-async function holdCheckout(
+/** Validates `input`, stores its bookings as held and records their payment. */
+export async function holdCheckout(
   context: ServerContext,
   scope: CapacityScope,
   attempt: Attempt,
@@ -147,14 +148,18 @@ async function listFullDates(context: ServerContext, input: CheckoutInput): Prom
   ).fullDates;
 }
 
+export function buildCheckoutAttempt(payer: Payer, input: CheckoutInput): Attempt {
+  const { payment: paymentInput, quotedTotalCents, ...request } = input;
+  return { ...payer, paymentInput, quotedTotalCents, requestHash: hashRequest(request) };
+}
+
 /** Books or requests every stay of `input` with one payment, or none of them. */
 export async function createBookings(
   context: ServerContext,
-  caller: Payer,
+  payer: Payer,
   input: CheckoutInput,
 ): Promise<CheckoutResult> {
-  const { payment: paymentInput, quotedTotalCents, ...request } = input;
-  const attempt = { ...caller, paymentInput, quotedTotalCents, requestHash: hashRequest(request) };
+  const attempt = buildCheckoutAttempt(payer, input);
   try {
     return await runAttempt(context, attempt, (scope) =>
       holdCheckout(context, scope, attempt, input),

@@ -3,6 +3,7 @@ import { and, countDistinct, eq, inArray } from 'drizzle-orm';
 import { MAX_PENDING_ORDERS } from '@/contract/checkout';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/connection';
+import { insertAndReturnRow } from '@/server/db/preparedWrites';
 import { getFirstRow, sumRows } from '@/server/db/rows';
 import { ApiError } from '@/server/http/ApiError';
 import { getLedgerWindow } from '../bookings/statusRules';
@@ -71,13 +72,12 @@ export async function holdBookings(
     status: 'held' as const,
     createdAt: now,
   };
-  const held = await tx
-    .insert(bookings)
-    .values(identifiedDrafts.map((draft) => ({ ...draft, ...sharedColumns })))
-    .returning();
-  await insertShares(tx, paymentId, held.map(toFullShare));
-  for (const window of held.flatMap((booking) => getLedgerWindow(booking) ?? [])) {
-    scope.ledgerChanges.push({ ...window, spaces: 1 });
+  for (const draft of identifiedDrafts) {
+    const window = getLedgerWindow(
+      await insertAndReturnRow(tx, bookings, { ...draft, ...sharedColumns }),
+    );
+    if (window) scope.ledgerChanges.push({ ...window, spaces: 1 });
   }
+  await insertShares(tx, paymentId, identifiedDrafts.map(toFullShare));
   return prepared;
 }

@@ -1,6 +1,6 @@
 import { MAX_ORDER_CENTS } from '@/contract/checkout';
 import type { ServerContext } from '@/server/context';
-import { getFirstRow } from '@/server/db/rows';
+import { insertAndReturnRow } from '@/server/db/preparedWrites';
 import { ApiError } from '@/server/http/ApiError';
 import type { CapacityScope } from '../capacity/scope';
 import { createProcessorId } from '../payments/processorIds';
@@ -68,18 +68,15 @@ export async function preparePayment(
   assertAmountAccepted(attempt, terms.amountCents);
   const method =
     terms.amountCents > 0 ? await resolveMethod(context, tx, userId, paymentInput) : undefined;
-  const rows = await tx
-    .insert(payments)
-    .values({
-      ...terms,
-      ...buildOperationColumns(chooseOperation(terms.isRequest, method), now),
-      ...(method && buildMethodColumns(attempt, terms.isRequest, method)),
-      userId,
-      idempotencyKey,
-      requestHash,
-      status: 'pending',
-      createdAt: now,
-    })
-    .returning();
-  return { payment: getFirstRow(rows), source: method?.source };
+  const payment = await insertAndReturnRow(tx, payments, {
+    ...terms,
+    ...buildOperationColumns(chooseOperation(terms.isRequest, method), now),
+    ...(method && buildMethodColumns(attempt, terms.isRequest, method)),
+    userId,
+    idempotencyKey,
+    requestHash,
+    status: 'pending',
+    createdAt: now,
+  });
+  return { payment, source: method?.source };
 }

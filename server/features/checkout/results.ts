@@ -2,10 +2,9 @@ import type { CheckoutResult, CheckoutState } from '@/contract/checkout';
 import type { Refusal } from '@/contract/payments';
 import type { Queryable } from '@/server/db/connection';
 import { ApiError } from '@/server/http/ApiError';
-import { findBookings } from '../bookings/queries';
 import { isPublicStatus } from '../bookings/statusRules';
 import { toBooking } from '../bookings/views';
-import { isCoveredBy } from '../payments/coveredBookings';
+import { listCoveredBookings } from '../payments/coveredBookings';
 import { PROCESSOR_ERROR_REFUSAL } from '../payments/recordFailure';
 import type { PaymentRow } from '../payments/tables';
 import { toPayment } from '../payments/views';
@@ -24,7 +23,7 @@ export async function getCheckoutResult(
   db: Queryable,
   payment: PaymentRow,
 ): Promise<CheckoutResult> {
-  const covered = await findBookings(db, isCoveredBy(db, payment.id));
+  const covered = await listCoveredBookings(db, payment);
   return {
     bookings: covered.filter(({ status }) => isPublicStatus(status)).map(toBooking),
     payment: toPayment(payment),

@@ -18,7 +18,7 @@ interface PaymentRequest extends Session {
   httpRequest: Request;
 }
 
-function runAsPayer(
+export function runAsPayer(
   context: ServerContext,
   { user, headers, httpRequest }: PaymentRequest,
   pay: (payer: Payer) => Promise<CheckoutResult>,

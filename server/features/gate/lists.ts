@@ -1,11 +1,12 @@
 import { addHours } from 'date-fns/addHours';
-import { and, eq, gt, inArray, isNull, lte, not, sum, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, sum, type SQL } from 'drizzle-orm';
 import type { GateBooking, GateList } from '@/contract/lot';
 import type { Page, PageQuery } from '@/contract/primitives';
 import type { StorageContext } from '@/server/context';
+import type { Pagination } from '@/server/db/pagination';
 import { getFirstRow } from '@/server/db/rows';
-import { paginateByStart } from '../bookings/listing';
-import { bookings, isOnSite } from '../bookings/tables';
+import { paginateBookings } from '../bookings/listing';
+import { bookings, isOnSite, type BookingRow } from '../bookings/tables';
 import { isOverstayingAt } from '../capacity/overstays';
 import { selectStaffBookings, toGateBooking } from './staffBookings';
 
@@ -13,7 +14,8 @@ const EXPECTED_WITHIN_HOURS = 12;
 
 function isInGateList(list: GateList, now: Date): SQL | undefined {
   if (list === 'overstaying') return isOverstayingAt(now);
-  if (list === 'present') return and(isOnSite, not(isOverstayingAt(now)));
+  if (list === 'present')
+    return and(isOnSite, eq(bookings.status, 'active'), gt(bookings.end, now));
   return and(
     inArray(bookings.status, ['confirmed', 'active']),
     isNull(bookings.checkedInAt),
@@ -24,10 +26,9 @@ function isInGateList(list: GateList, now: Date): SQL | undefined {
 
 async function listMatchingBookings(
   { db, clock }: StorageContext,
-  query: PageQuery,
+  pagination: Pagination<BookingRow>,
   where: SQL | undefined,
 ): Promise<Page<GateBooking>> {
-  const pagination = paginateByStart(query, 'asc');
   const rows = await selectStaffBookings(db)
     .where(and(where, pagination.where))
     .orderBy(...pagination.orderBy)
@@ -35,14 +36,16 @@ async function listMatchingBookings(
   return pagination.toPage(rows, (row) => toGateBooking(row, clock.now()));
 }
 
+/** Expected trucks are listed by start, and trucks on site by end. */
 export function listGateBookings(
   context: StorageContext,
   query: PageQuery & { list: GateList; zoneId?: string },
 ): Promise<Page<GateBooking>> {
   const isInZone = query.zoneId ? eq(bookings.zoneId, query.zoneId) : undefined;
+  const pagination = paginateBookings(query, query.list === 'expected' ? 'start' : 'end', 'asc');
   return listMatchingBookings(
     context,
-    query,
+    pagination,
     and(isInGateList(query.list, context.clock.now()), isInZone),
   );
 }
@@ -53,7 +56,7 @@ export async function listOwedBookings(
 ): Promise<Page<GateBooking> & { totalOwedCents: number }> {
   const isOwed = gt(bookings.owedCents, 0);
   const [page, totals] = await Promise.all([
-    listMatchingBookings(context, query, isOwed),
+    listMatchingBookings(context, paginateBookings(query, 'start', 'asc'), isOwed),
     context.db
       .select({ owedCents: sum(bookings.owedCents) })
       .from(bookings)

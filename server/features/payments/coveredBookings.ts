@@ -1,28 +1,43 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '@/server/db/connection';
-import { lockBookings, type BookingRecord } from '../bookings/queries';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
+import { BOOKING_ORDER, bookingRecordColumns, type BookingRecord } from '../bookings/queries';
 import { applyBookingEvent } from '../bookings/stateMachine';
 import { bookings } from '../bookings/tables';
 import type { CapacityScope } from '../capacity/scope';
 import { lockOwnEntry, setEntryStatus } from '../waitlist/entryStatus';
+import { zones } from '../zones/tables';
 import { paymentShares, type PaymentRow } from './tables';
 
-/** Matches the bookings in which the payment has a share. */
-export function isCoveredBy(db: Queryable, paymentId: string): SQL {
-  return inArray(
-    bookings.id,
-    db
-      .select({ id: paymentShares.bookingId })
-      .from(paymentShares)
-      .where(eq(paymentShares.paymentId, paymentId)),
-  );
+/** A booking in which a payment has a share. */
+export interface CoveredBooking extends BookingRecord {
+  shareCents: number;
 }
 
-export async function lockCoveredBookings(
+function buildCoveredQuery(db: Queryable) {
+  return db
+    .select({ ...bookingRecordColumns, shareCents: paymentShares.amountCents })
+    .from(paymentShares)
+    .innerJoin(bookings, eq(bookings.id, paymentShares.bookingId))
+    .innerJoin(zones, eq(zones.id, bookings.zoneId))
+    .where(eq(paymentShares.paymentId, sql.placeholder('paymentId')))
+    .orderBy(...BOOKING_ORDER);
+}
+
+const selectCovered = definePreparedQuery('select_covered_bookings', buildCoveredQuery);
+const selectCoveredForUpdate = definePreparedQuery('select_covered_bookings_for_update', (db) =>
+  buildCoveredQuery(db).for('no key update', { of: bookings }),
+);
+
+export function listCoveredBookings(db: Queryable, payment: PaymentRow): Promise<CoveredBooking[]> {
+  return selectCovered(db).execute({ paymentId: payment.id });
+}
+
+export function lockCoveredBookings(
   { tx }: CapacityScope,
   payment: PaymentRow,
-): Promise<BookingRecord[]> {
-  return lockBookings(tx, isCoveredBy(tx, payment.id));
+): Promise<CoveredBooking[]> {
+  return selectCoveredForUpdate(tx).execute({ paymentId: payment.id });
 }
 
 /** Releases those of `covered` that are held. A claimed waitlist offer stands again. */

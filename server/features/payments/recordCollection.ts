@@ -5,11 +5,11 @@ import type { BookingRecord } from '../bookings/queries';
 import { applyBookingEvent } from '../bookings/stateMachine';
 import { isUnconfirmed } from '../bookings/statusRules';
 import type { CapacityScope } from '../capacity/scope';
-import { lockCoveredBookings, releaseHeldBookings } from './coveredBookings';
+import { lockCoveredBookings, releaseHeldBookings, type CoveredBooking } from './coveredBookings';
 import { HOLD_EXPIRED_REFUSAL } from './recordFailure';
-import { listShares, updatePayment } from './records';
+import { updatePayment } from './records';
 import { createRefund } from './refunds';
-import type { PaymentRow, ShareRow } from './tables';
+import type { PaymentRow } from './tables';
 
 /** Booking id to the cents of its share that bought something. */
 type AppliedCents = Map<string, number>;
@@ -53,14 +53,12 @@ async function confirmExtension(
 async function repayDebts(
   scope: CapacityScope,
   payment: PaymentRow,
-  covered: BookingRecord[],
-  shares: ShareRow[],
+  covered: CoveredBooking[],
 ): Promise<AppliedCents> {
-  const shareCents = new Map(shares.map(({ bookingId, amountCents }) => [bookingId, amountCents]));
   const debtors = covered.filter(({ owedCents }) => owedCents > 0);
   const applied: AppliedCents = new Map();
   for (const booking of debtors) {
-    const repaidCents = Math.min(booking.owedCents, shareCents.get(booking.id) ?? 0);
+    const repaidCents = Math.min(booking.owedCents, booking.shareCents);
     const changes = { owedCents: booking.owedCents - repaidCents, paymentId: payment.id };
     await applyBookingEvent(scope, [booking], 'repaid', { changes });
     applied.set(booking.id, repaidCents);
@@ -72,10 +70,9 @@ async function repayDebts(
 function applyCollectedMoney(
   scope: CapacityScope,
   payment: PaymentRow,
-  covered: BookingRecord[],
-  shares: ShareRow[],
+  covered: CoveredBooking[],
 ): Promise<AppliedCents> {
-  if (payment.purpose === 'repayment') return repayDebts(scope, payment, covered, shares);
+  if (payment.purpose === 'repayment') return repayDebts(scope, payment, covered);
   const open = covered.filter((booking) => isUnconfirmed(booking) && booking.end > scope.now);
   return payment.purpose === 'extension'
     ? confirmExtension(scope, payment, open)
@@ -93,8 +90,7 @@ export async function recordCollection(
 ): Promise<PaymentRow> {
   const { tx, now } = scope;
   const covered = await lockCoveredBookings(scope, payment);
-  const shares = await listShares(tx, payment.id);
-  const applied = await applyCollectedMoney(scope, payment, covered, shares);
+  const applied = await applyCollectedMoney(scope, payment, covered);
   await releaseHeldBookings(
     scope,
     covered.filter(({ id }) => !applied.has(id)),
@@ -110,9 +106,9 @@ export async function recordCollection(
     // A debit is polled until it settles, in case its webhook is lost.
     nextCheckAt: status === 'processing' ? new Date(now.getTime() + HOUR_MS) : null,
   });
-  const unusedParts = shares.map(({ bookingId, amountCents }) => ({
-    bookingId,
-    amountCents: amountCents - (applied.get(bookingId) ?? 0),
+  const unusedParts = covered.map(({ id, shareCents }) => ({
+    bookingId: id,
+    amountCents: shareCents - (applied.get(id) ?? 0),
   }));
   return createRefund(scope, collected, unusedParts);
 }

@@ -1,6 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { PROCESSOR_TIMEOUT_MS } from '@/server/adapters/paymentProcessor';
 import type { Queryable, Transaction } from '@/server/db/connection';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
+import { insertRow, updateRows } from '@/server/db/preparedWrites';
 import { getFirstRow } from '@/server/db/rows';
 import type { BookingRow } from '../bookings/tables';
 import {
@@ -43,15 +45,18 @@ export async function insertShares(
   paymentId: string,
   shares: NewShare[],
 ): Promise<void> {
-  await tx.insert(paymentShares).values(shares.map((share) => ({ ...share, paymentId })));
+  for (const share of shares) await insertRow(tx, paymentShares, { ...share, paymentId });
 }
 
-export function listShares(db: Queryable, paymentId: string): Promise<ShareRow[]> {
-  return db.select().from(paymentShares).where(eq(paymentShares.paymentId, paymentId));
-}
+const selectPayment = definePreparedQuery('select_payment', (db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.id, sql.placeholder('paymentId'))),
+);
 
 export async function getPayment(db: Queryable, paymentId: string): Promise<PaymentRow> {
-  return getFirstRow(await db.select().from(payments).where(eq(payments.id, paymentId)));
+  return getFirstRow(await selectPayment(db).execute({ paymentId }));
 }
 
 export function listOrderPayments(db: Queryable, orderNo: string): Promise<PaymentRow[]> {
@@ -64,6 +69,6 @@ export async function updatePayment(
   payment: PaymentRow,
   changes: Partial<Omit<PaymentRow, 'id' | 'sequence'>>,
 ): Promise<PaymentRow> {
-  await tx.update(payments).set(changes).where(eq(payments.id, payment.id));
+  await updateRows(tx, payments, [payment], changes);
   return { ...payment, ...changes };
 }

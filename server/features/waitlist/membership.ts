@@ -11,8 +11,9 @@ import { runCapacityTransaction } from '../capacity/capacityTransaction';
 import type { CapacityScope } from '../capacity/scope';
 import { countFreeSpaces, loadZoneUsages } from '../capacity/usage';
 import { getSavedMethod } from '../payment-methods/savedMethods';
+import { listZones } from '../zones/catalog';
 import { findZoneMismatch } from '../zones/eligibility';
-import { listZones, lockOpenZone } from '../zones/queries';
+import { lockOpenZone } from '../zones/queries';
 import type { ZoneRow } from '../zones/tables';
 import { lockOwnEntry, setEntryStatus } from './entryStatus';
 import { expireDueEntries } from './expiry';
@@ -49,7 +50,7 @@ async function assertCanAddEntry(
 /** Holds the zones' ledger locks, so that no space is freed unseen before the entry is stored. */
 async function assertNoFreeSpace(
   { tx, now }: CapacityScope,
-  zones: ZoneRow[],
+  zones: readonly ZoneRow[],
   input: WaitlistInput,
 ): Promise<void> {
   const matchingZones = zones.filter((zone) => !findZoneMismatch(zone, input, now));

@@ -46,6 +46,15 @@ export function createZone(
   });
 }
 
+function removesCapacity(previous: ZoneRow, zone: ZoneRow): boolean {
+  return (
+    zone.retiredAt !== null ||
+    zone.totalSpaces < previous.totalSpaces ||
+    previous.sizes.some((size) => !zone.sizes.includes(size)) ||
+    previous.power.some((power) => !zone.power.includes(power))
+  );
+}
+
 async function assertNothingStranded(
   { tx, now }: CapacityScope,
   previous: ZoneRow,
@@ -88,7 +97,7 @@ export function updateZone(
     const zone = getFirstRow(
       await tx.update(zones).set(changes).where(eq(zones.id, zoneId)).returning(),
     );
-    await assertNothingStranded(scope, previous, zone);
+    if (removesCapacity(previous, zone)) await assertNothingStranded(scope, previous, zone);
     await resizeLedger(tx, zone, now);
     await expireMismatchedEntries(scope, zone);
     scope.freedWindows.push({ zoneId, ...getFutureWindow(now) });

@@ -1,4 +1,4 @@
-import { asc, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Zone } from '@/contract/zones';
 import type { Queryable, Transaction } from '@/server/db/connection';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
@@ -9,17 +9,15 @@ export function toZone(row: ZoneRow): Zone {
   return { ...row, retiredAt: row.retiredAt?.toISOString() ?? null };
 }
 
-const selectZones = definePreparedQuery('select_zones', (db) =>
-  db.select().from(zones).orderBy(asc(zones.name), asc(zones.id)),
+const selectZone = definePreparedQuery('select_zone', (db) =>
+  db
+    .select()
+    .from(zones)
+    .where(eq(zones.id, sql.placeholder('zoneId'))),
 );
 
-/** Lists every zone by name, retired ones included. */
-export function listZones(db: Queryable): Promise<ZoneRow[]> {
-  return selectZones(db).execute();
-}
-
 export async function getZone(db: Queryable, zoneId: string): Promise<ZoneRow> {
-  const [zone] = await db.select().from(zones).where(eq(zones.id, zoneId));
+  const [zone] = await selectZone(db).execute({ zoneId });
   return requireFound(zone, 'Zone');
 }
 

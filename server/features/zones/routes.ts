@@ -1,9 +1,10 @@
 import { zoneEndpoints } from '@/contract/zones';
 import { defineRoute } from '@/server/http/route';
+import { listZones } from './catalog';
 import { createClosure, liftClosure, listClosures } from './closures';
 import { createZone, updateZone } from './editing';
 import { getZoneOccupancy } from './occupancy';
-import { getZone, listZones, toZone } from './queries';
+import { getZone, toZone } from './queries';
 import { getZoneQuote, searchZones } from './search';
 
 export const zoneRoutes = [

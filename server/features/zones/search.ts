@@ -6,16 +6,38 @@ import type { StayQuery, ZoneQuote, ZoneResult } from '@/contract/zones';
 import type { ServerContext } from '@/server/context';
 import { getFirstRow } from '@/server/db/rows';
 import { ApiError, createValidationError } from '@/server/http/ApiError';
+import type { ServerSettings } from '@/server/settings';
 import { countFreeSpaces, loadZoneUsages } from '../capacity/usage';
+import { listZones } from './catalog';
 import { findZoneMismatch } from './eligibility';
-import { getZone, listZones, toZone } from './queries';
+import { getZone, toZone } from './queries';
 import { getZoneRates, listOccurrences } from './quoting';
 import type { ZoneRow } from './tables';
+
+type SearchQuery = StayQuery & { equipment?: EquipmentSize; power?: PowerType };
 
 function toStayRequest({ start, end, freq, until }: StayQuery) {
   if (freq && !until) throw createValidationError({ until: 'required' });
   if (until && !freq) throw createValidationError({ freq: 'required' });
   return { start, end, recurrence: freq && until ? { freq, until } : null };
+}
+
+/** `freeCounts` holds the free spaces during each of `occurrences`. */
+export function toZoneResult(
+  settings: ServerSettings,
+  zone: ZoneRow,
+  occurrences: TimeWindow[],
+  freeCounts: number[],
+  truckCount: number,
+): ZoneResult {
+  return {
+    ...toZone(zone),
+    freeSpaces: Math.min(...freeCounts),
+    fullDates: occurrences
+      .filter((_stay, index) => (freeCounts[index] ?? 0) < truckCount)
+      .map(({ start }) => toPortDate(start, settings.PORT_TIME_ZONE)),
+    quote: calculateQuote(occurrences, getZoneRates(settings, zone), truckCount),
+  };
 }
 
 /** Adds availability and price to each of `zones`. */
@@ -27,35 +49,38 @@ export async function buildZoneResults(
 ): Promise<ZoneResult[]> {
   const usages = await loadZoneUsages(db, zones, occurrences, clock.now());
   return usages.map((usage) => {
-    const stays = occurrences.map((stay) => ({
-      start: stay.start,
-      freeSpaces: countFreeSpaces(usage, stay),
-    }));
-    return {
-      ...toZone(usage.zone),
-      freeSpaces: Math.min(...stays.map(({ freeSpaces }) => freeSpaces)),
-      fullDates: stays
-        .filter(({ freeSpaces }) => freeSpaces < truckCount)
-        .map(({ start }) => toPortDate(start, settings.PORT_TIME_ZONE)),
-      quote: calculateQuote(occurrences, getZoneRates(settings, usage.zone), truckCount),
-    };
+    const freeCounts = occurrences.map((stay) => countFreeSpaces(usage, stay));
+    return toZoneResult(settings, usage.zone, occurrences, freeCounts, truckCount);
   });
 }
 
-/** Lists matching zones: those with a free space first, then by price. */
+export async function findMatchingZones(
+  { db, clock }: ServerContext,
+  { equipment, power }: SearchQuery,
+): Promise<ZoneRow[]> {
+  const now = clock.now();
+  return (await listZones(db)).filter((zone) => !findZoneMismatch(zone, { equipment, power }, now));
+}
+
+/** Zones with a free space come first, then the cheaper ones. */
+export function compareZoneResults(a: ZoneResult, b: ZoneResult): number {
+  return (
+    Math.sign(b.freeSpaces) - Math.sign(a.freeSpaces) || a.quote.totalCents - b.quote.totalCents
+  );
+}
+
 export async function searchZones(
   context: ServerContext,
-  query: StayQuery & { equipment?: EquipmentSize; power?: PowerType },
+  query: SearchQuery,
 ): Promise<ZoneResult[]> {
-  const now = context.clock.now();
-  const occurrences = listOccurrences(context.settings, toStayRequest(query), now);
-  const needs = { equipment: query.equipment, power: query.power };
-  const zones = (await listZones(context.db)).filter((zone) => !findZoneMismatch(zone, needs, now));
-  const results = await buildZoneResults(context, zones, occurrences, 1);
-  return results.sort(
-    (a, b) =>
-      Math.sign(b.freeSpaces) - Math.sign(a.freeSpaces) || a.quote.totalCents - b.quote.totalCents,
+  const occurrences = listOccurrences(context.settings, toStayRequest(query), context.clock.now());
+  const results = await buildZoneResults(
+    context,
+    await findMatchingZones(context, query),
+    occurrences,
+    1,
   );
+  return results.sort(compareZoneResults);
 }
 
 export async function getZoneQuote(
