@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
+import { z } from 'zod';
 import { FEED_KINDS, type DeliveryReport, type FeedKind } from '@/contract/feeds';
 import { instantInputSchema } from '@/contract/primitives';
 import type { StorageContext } from '@/server/context';
@@ -36,6 +37,8 @@ type FileImporter = (
 ) => Promise<DeliveryReport>;
 
 const timeZoneSettingsSchema = serverSettingsSchema.pick({ PORT_TIME_ZONE: true }).partial();
+// npm runs scripts in the package root, and passes the caller's directory as INIT_CWD.
+const npmSettingsSchema = z.object({ INIT_CWD: z.string().default('.') });
 
 async function createOptions(context: StorageContext, flags: ImportFlags): Promise<FeedOptions> {
   const timeZone = flags.timeZone ?? readSettings(timeZoneSettingsSchema).PORT_TIME_ZONE;
@@ -71,8 +74,8 @@ function addImportAction(command: Command, importFile: FileImporter): void {
     .option('--dry-run', 'print what would be imported, and store nothing')
     .action((file: string, flags: ImportFlags) =>
       runWithStorage(async (context) => {
-        // npm runs scripts in the package root, and passes the caller's directory as INIT_CWD.
-        const report = await importFile(context, resolve(process.env.INIT_CWD ?? '', file), flags);
+        const path = resolve(readSettings(npmSettingsSchema).INIT_CWD, file);
+        const report = await importFile(context, path, flags);
         printReport(report, flags.dryRun);
         if (describeRefusal(report)) process.exitCode = 1;
       }),

@@ -110,6 +110,7 @@ export async function importRows(
     else report.removedCount = await importer.removeOthers(records);
   }
 
+  let previousSave = Promise.resolve();
   try {
     for await (const { rows, readByteCount } of readRows(source, layout)) {
       const rowCount = report.acceptedCount + report.rejectedCount + rows.length;
@@ -122,12 +123,19 @@ export async function importRows(
         options.onRecord?.(record, raw.location);
       }
       // A kind with a row limit is saved in one batch, so that a refused file changes nothing.
-      if (!kind.maxRows && batch.length >= BATCH_SIZE) await saveBatch();
+      if (!kind.maxRows && batch.length >= BATCH_SIZE) {
+        await previousSave;
+        // PostgreSQL stores this batch while the next is parsed. A failure surfaces at the next await.
+        previousSave = saveBatch();
+        previousSave.catch(() => undefined);
+      }
       options.onProgress?.(rowCount, readByteCount / source.byteCount);
     }
+    await previousSave;
     await saveBatch();
     return report;
   } catch (error) {
+    await previousSave;
     if (!(error instanceof ApiError) || savedCount === 0) throw error;
     throw new ApiError(error.code, `${error.message} The first ${savedCount} good rows were kept.`);
   } finally {

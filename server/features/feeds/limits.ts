@@ -8,7 +8,7 @@ export const MAX_FILE_BYTES = 2048 * MEGABYTE;
 export const MAX_FILE_ROWS = 10_000_000;
 /** For kinds that the API serves as one list. */
 export const MAX_LIST_ROWS = 10_000;
-export const MAX_REJECTED_ROWS = 50_000;
+export const MAX_REJECTED_ROWS = 10_000;
 export const MAX_REJECTIONS_IN_RESPONSE = 1000;
 
 export const MAX_ROW_BYTES = MEGABYTE;

@@ -84,6 +84,18 @@ test.each([
   expect((await feed.deliver(visit)).body.error.message).toContain(message);
 });
 
+test('a long file that breaks off keeps its saved batches and says how many rows they hold', async () => {
+  const visits = Array.from({ length: 6000 }, (_, id) => buildVisit(id, 0, 10, 40));
+  const { status, body } = await feed.deliver(JSON.stringify(visits).slice(0, -20));
+
+  const storedCount = await server.context.db.$count(gateVisits);
+  expect([status, body.error.message]).toEqual([
+    400,
+    expect.stringContaining(`The first ${storedCount} good rows were kept`),
+  ]);
+  expect(await getTerminal()).toMatchObject({ pregateWaitMin: 10, turnTimeMin: 30 });
+});
+
 test('concurrent partial deliveries give the same readings as one complete delivery', async () => {
   const { db } = server.context;
   async function deriveReadings(deliveries) {

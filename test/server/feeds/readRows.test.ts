@@ -42,6 +42,10 @@ describe('tables', () => {
     expect(await readValues(content)).toEqual(EXPECTED_VALUES);
   });
 
+  test('a header alone has no rows', async () => {
+    expect(await readValues('name,eta')).toEqual([]);
+  });
+
   test('a mapping renames and joins columns', async () => {
     const columns = { NAME: 'buque', eta: 'Día+Hora' };
     expect(await readValues('Buque,Hora,Día\nAna,8,Mon\nBo,9,Tue', columns)).toEqual(
@@ -50,7 +54,7 @@ describe('tables', () => {
   });
 
   test('line numbers count titles, empty lines and line breaks inside quotes', async () => {
-    const rows = await readAllRows('Title\r\n\r\nname,eta\r\n"A\r\nB",1\r\n\r\nC,2');
+    const rows = await readAllRows('Title,\r\n\r\nname,eta\r\n"A\r\nB",1\r\n\r\nC,2');
     expect(rows.map(({ location }) => location.line)).toEqual([4, 7]);
   });
 

@@ -29,25 +29,29 @@ interface Visit extends VisitTimes {
   terminal: TerminalIdentity;
 }
 
+function checkStage(
+  row: Row<Field>,
+  times: VisitTimes,
+  startField: keyof VisitTimes,
+  endField: keyof VisitTimes,
+): void {
+  const { [startField]: start, [endField]: end } = times;
+  if (!start || !end) return;
+  const durationMs = end.getTime() - start.getTime();
+  if (durationMs < 0) row.rejectValue(endField, `is before ${startField}`);
+  if (durationMs > MAX_STAGE_HOURS * HOUR_MS) {
+    row.rejectValue(endField, `is more than ${MAX_STAGE_HOURS} hours after ${startField}`);
+  }
+}
+
 function readTimes(row: Row<Field>): VisitTimes {
   const times = {
     joinedAt: row.getInstant('joinedAt'),
     gateInAt: row.getInstant('gateInAt'),
     gateOutAt: row.getInstant('gateOutAt'),
   };
-
-  function checkStage(startField: keyof VisitTimes, endField: keyof VisitTimes): void {
-    const { [startField]: start, [endField]: end } = times;
-    if (!start || !end) return;
-    const durationMs = end.getTime() - start.getTime();
-    if (durationMs < 0) row.rejectValue(endField, `is before ${startField}`);
-    if (durationMs > MAX_STAGE_HOURS * HOUR_MS) {
-      row.rejectValue(endField, `is more than ${MAX_STAGE_HOURS} hours after ${startField}`);
-    }
-  }
-
-  checkStage('joinedAt', 'gateInAt');
-  checkStage('gateInAt', 'gateOutAt');
+  checkStage(row, times, 'joinedAt', 'gateInAt');
+  checkStage(row, times, 'gateInAt', 'gateOutAt');
   if (!times.gateInAt) {
     if (!times.joinedAt || times.gateOutAt) row.rejectMissing('gateInAt');
     row.notes.push('the truck is still in line and counts once a row gives its gateInAt');

@@ -158,7 +158,7 @@ export function pickValues(cells: unknown[], indexes: ColumnIndexes): RawRow['va
   for (const [field, columnIndexes] of indexes) {
     const parts = columnIndexes.map((index) => cells[index] ?? '');
     const isJoinable = parts.length > 1 && parts.every((part) => typeof part !== 'object');
-    values[field] = isJoinable ? parts.join(' ') : parts[0];
+    values[field] = isJoinable ? parts.map(String).join(' ') : parts[0];
   }
   return values;
 }

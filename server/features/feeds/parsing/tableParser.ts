@@ -32,9 +32,10 @@ const CSV_OPTIONS = {
 
 interface Header {
   delimiter: string;
-  line: number;
+  /** The line below the header. */
+  nextLine: number;
   /** The same line by csv-parse's count, in which a quoted CRLF is two line breaks. */
-  parserLine: number;
+  nextParserLine: number;
   cells: string[];
   indexes: ColumnIndexes;
   ignoredColumns: string[];
@@ -54,9 +55,9 @@ function listHeaderCandidates(firstChunk: Buffer, delimiter: string, layout: Row
   const records = parseSync(firstChunk, { ...CSV_OPTIONS, delimiter, to: MAX_ROWS_TO_HEADER });
   return records.map((cells, index) => ({
     delimiter,
-    line: 1 + sumRows(records.slice(0, index), (record) => countLines(record.join(''))),
-    parserLine:
-      1 + sumRows(records.slice(0, index), (record) => record.join('').split(/[\r\n]/).length),
+    nextLine: 1 + sumRows(records.slice(0, index + 1), (record) => countLines(record.join(''))),
+    nextParserLine:
+      1 + sumRows(records.slice(0, index + 1), (record) => record.join('').split(/[\r\n]/).length),
     cells,
     labelCount: cells.filter((cell) => /^\p{L}/u.test(cell)).length,
     ...matchColumns(cells, layout),
@@ -103,15 +104,19 @@ export function createTableParser(
   const width = header.cells.findLastIndex((cell) => cell !== '') + 1;
   const allowsExtraCells = canDetectShift(header, layout, width);
   let rowCount = 0;
-  let nextLine = header.line;
+  let quotedCrlfCount = header.nextParserLine - header.nextLine;
+  let nextLine = header.nextLine;
   let hasOpenQuote = false;
 
-  function handleRecord(cells: string[]): void {
-    const line = nextLine;
+  /** Returns null, which keeps the record out of the parser's output stream. */
+  function handleRecord(cells: string[], { lines: parserEndLine }: { lines: number }): null {
     const text = cells.join('');
-    nextLine += countLines(text);
+    const lineCount = countLines(text);
+    if (lineCount > 1) quotedCrlfCount += text.split('\r\n').length - 1;
+    nextLine = parserEndLine - quotedCrlfCount + 1;
+    const line = nextLine - lineCount;
     rowCount += 1;
-    if (line === header.line || text.trim() === '') return;
+    if (text.trim() === '') return null;
     const isShifted = !allowsExtraCells && cells.slice(width).some((cell) => cell !== '');
     onRow({
       location: { line },
@@ -120,15 +125,19 @@ export function createTableParser(
       hasExtraCells: cells.length > header.cells.length,
       ignoredColumns: header.ignoredColumns,
     });
+    return null;
   }
 
-  // csv-parse is slow on rows whose width differs from its first row's, so that is the header.
+  // csv-parse is slow on rows whose width differs from its first row's, so it is given only
+  // the data rows.
   const parser = parse({
     ...CSV_OPTIONS,
     delimiter: header.delimiter,
-    from_line: header.parserLine,
+    from_line: header.nextParserLine,
+    skip_empty_lines: true,
+    on_record: handleRecord,
   });
-  parser.on('data', handleRecord);
+  parser.resume();
   // An unclosed quote is the only error that CSV_OPTIONS leave possible.
   parser.on('skip', () => (hasOpenQuote = true));
 

@@ -3,6 +3,8 @@ import { toSearchText } from '@/server/db/searchText';
 import { RowError } from './errors';
 
 const MAX_CHOICES_LENGTH = 200;
+/** Longer text is rejected without the cost of normalizing it. */
+const MAX_PADDED_LENGTH = 4000;
 // Anything but printable ASCII words with single spaces between them.
 const IRREGULAR_TEXT_PATTERN = /[^ -~]|^ | $| {2}/;
 const INVISIBLE_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e]/gu;
@@ -21,7 +23,7 @@ export function normalizeText(text: string): string {
 export function parseText(value: unknown, maxLength: number): string {
   if (typeof value === 'number') return String(value);
   if (typeof value !== 'string') throw new RowError('is neither text nor a number');
-  const text = normalizeText(value);
+  const text = value.length > MAX_PADDED_LENGTH ? value : normalizeText(value);
   if (text.length > maxLength) throw new RowError(`is longer than ${maxLength} characters`);
   if (text.includes('\ufffd')) throw new RowError('is not UTF-8; save the file as CSV UTF-8');
   return text;
