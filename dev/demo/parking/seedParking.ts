@@ -26,7 +26,13 @@ function listSteps(seededAt: Date, timeZone: string): SeedStep[] {
 
 function createSeedContext(context: ServerContext, now: Date): SeedContext {
   const clock = { now: () => now };
-  return { ...context, clock, payments: createFakeProcessor(context.db.$client, clock) };
+  return {
+    ...context,
+    clock,
+    payments: createFakeProcessor(context.db.$client, clock),
+    // A notice that a payment job raises is delivered in the same run of the queue.
+    mail: { sendMail: () => Promise.resolve() },
+  };
 }
 
 async function runRemainingSteps(context: ServerContext, client: PoolClient): Promise<void> {
