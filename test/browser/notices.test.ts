@@ -1,14 +1,12 @@
+import { pushDevices } from '@/server/features/notices/tables';
 import { addNotices, createOffer, listMessagesTo } from '@/test/support/notices';
 import { bookStay } from '@/test/support/parking';
 import { expect, expectAccessible, test } from './support';
 
 /** Opens the app with push allowed, and resolves with the token once the server has it. */
-async function openWithPush(app, page, session) {
-  const registration = page.waitForResponse((response) =>
-    response.url().endsWith('/me/push-device'),
-  );
+async function openWithPush(app, server, session) {
   await app.open('/', { session, pushPermission: 'granted' });
-  await registration;
+  await expect.poll(() => server.context.db.$count(pushDevices)).toBe(1);
   return app.getPushToken();
 }
 
@@ -55,7 +53,7 @@ test('without push, polling brings a new notice into the open inbox', async ({
 
 test("an offer's push opens the zone from a cold start", async ({ app, page, server }) => {
   const driver = await server.createUser();
-  const token = await openWithPush(app, page, driver);
+  const token = await openWithPush(app, server, driver);
   const { zone, entry } = await createOffer(server, driver);
 
   await app.launchFromPush(await deliverPush(server, token));
@@ -70,7 +68,7 @@ test("a confirmation's push opens the booking and marks the notice read", async 
   server,
 }) => {
   const driver = await server.createUser();
-  const token = await openWithPush(app, page, driver);
+  const token = await openWithPush(app, server, driver);
   const { booking } = await bookStay(driver, await server.createZone());
 
   await app.tapPush(await deliverPush(server, token));

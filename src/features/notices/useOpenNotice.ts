@@ -5,7 +5,7 @@ import { useRequireSignIn } from '@/src/navigation/signInFlow';
 
 type Destination = Parameters<ReturnType<typeof useRequireSignIn>>;
 
-function getDestination(target: NoticeTarget): [name: string, params?: object] {
+function getDestination(target: NoticeTarget): Destination {
   switch (target.type) {
     case 'booking':
       return ['BookingDetail', { bookingId: target.bookingId }];
@@ -30,7 +30,7 @@ export function useOpenNotice(): (noticeId: string, target: NoticeTarget) => voi
   const [markRead] = useMarkNoticesReadMutation();
 
   return (noticeId, target) => {
-    navigateSignedIn(...(getDestination(target) as Destination));
+    navigateSignedIn(...getDestination(target));
     if (isSignedIn) void markRead({ params: { id: noticeId }, body: { scope: 'one' } });
   };
 }

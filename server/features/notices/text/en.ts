@@ -57,7 +57,7 @@ export const englishTemplates: NoticeTemplates = {
     }),
     payment_returned: ({ zone, summary, amount, reason }) => ({
       title: 'Please pay again',
-      body: `${zone}: ${summary}. A stay that is still unpaid at its start is cancelled.`,
+      body: `${zone}: ${summary}. Any upcoming stay must be paid by its start, or it will be cancelled.`,
       paymentNote: `Your bank payment did not go through, so you owe ${amount}. ${reason}`,
     }),
     payment_received: (values) => ({

@@ -59,7 +59,7 @@ export const spanishTemplates: NoticeTemplates = {
     }),
     payment_returned: ({ zone, summary, amount, reason }) => ({
       title: 'Vuelve a pagar',
-      body: `${zone}: ${summary}. Si una estancia sigue sin pagar a su inicio, se cancela.`,
+      body: `${zone}: ${summary}. Toda estancia futura que no se pague antes de su inicio se cancelará.`,
       paymentNote: `Tu pago bancario fue devuelto y debes ${amount}. ${reason}`,
     }),
     payment_received: (values) => ({

@@ -17,7 +17,18 @@ export function DriverRow({
   const { openUrl } = useDevice();
   const { showToast } = useToast();
   return (
-    <View className="flex-row items-center pr-1">
+    <View className="flex-row items-center pl-4">
+      <View className={`rounded-full ${phone ? 'bg-primary-tint' : 'bg-muted'}`}>
+        <IconButton
+          icon="call-outline"
+          color="primary"
+          label={t('fleet.drivers.call', { name })}
+          isDisabled={!phone}
+          onPress={() =>
+            openUrl(`tel:${phone}`).catch(() => showToast(t('fleet.drivers.cannotCall'), 'danger'))
+          }
+        />
+      </View>
       <View className="flex-1">
         <MenuRow
           label={name}
@@ -25,15 +36,6 @@ export function DriverRow({
           onPress={onPress}
         />
       </View>
-      <IconButton
-        icon="call-outline"
-        color="primary"
-        label={t('fleet.drivers.call', { name })}
-        isDisabled={!phone}
-        onPress={() =>
-          openUrl(`tel:${phone}`).catch(() => showToast(t('fleet.drivers.cannotCall'), 'danger'))
-        }
-      />
     </View>
   );
 }
