@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { getFirstRow } from '@/server/db/rows';
 import { users, type UserRow } from '../accounts/tables';
-import type { DownloadFile } from '../downloads/sendFile';
+import type { DownloadFile } from '../downloads/sendUserFile';
 import { payments } from '../payments/tables';
 import { getReceipt, type ReceiptContext } from './receipt';
 import { renderReceiptPdf } from './receiptPdf';

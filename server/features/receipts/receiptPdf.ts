@@ -11,7 +11,7 @@ import {
 } from '@/contract/rules/format';
 import type { Language } from '@/contract/users';
 import type { ServerSettings } from '@/server/settings';
-import type { DownloadFile } from '../downloads/sendFile';
+import type { DownloadFile } from '../downloads/sendUserFile';
 import {
   breakPageIfFull,
   CONTENT_WIDTH,

@@ -1,7 +1,7 @@
 import { receiptEndpoints } from '@/contract/receipts';
 import { defineRoute } from '@/server/http/route';
 import { createDownloadLink, verifyDownloadToken } from '../downloads/downloadLinks';
-import { sendFile } from '../downloads/sendFile';
+import { sendUserFile } from '../downloads/sendUserFile';
 import { listPayments } from './history';
 import { getReceipt } from './receipt';
 import { buildOwnReceiptPdf } from './receiptAttachment';
@@ -16,7 +16,9 @@ export const receiptRoutes = [
     getReceipt(context, user, params.id),
   ),
   defineRoute(receiptEndpoints.getReceiptPdf, async (context, { user, params, httpResponse }) => {
-    sendFile(httpResponse, await buildOwnReceiptPdf(context, user, params.id), 'inline');
+    await sendUserFile(context, user, httpResponse, () =>
+      buildOwnReceiptPdf(context, user, params.id),
+    );
   }),
   defineRoute(receiptEndpoints.createReceiptLink, async (context, { user, params }) => {
     const receipt = await getReceipt(context, user, params.id);
@@ -27,6 +29,8 @@ export const receiptRoutes = [
   }),
   defineRoute(downloadReceipt, async (context, { query, httpResponse }) => {
     const { user, resourceId } = await verifyDownloadToken(context, downloadReceipt, query.token);
-    sendFile(httpResponse, await buildOwnReceiptPdf(context, user, resourceId), 'inline');
+    await sendUserFile(context, user, httpResponse, () =>
+      buildOwnReceiptPdf(context, user, resourceId),
+    );
   }),
 ];

@@ -1,7 +1,7 @@
 import { statementEndpoints } from '@/contract/statements';
 import { defineRoute } from '@/server/http/route';
 import { createDownloadLink, verifyDownloadToken } from '../downloads/downloadLinks';
-import { sendFile } from '../downloads/sendFile';
+import { sendUserFile } from '../downloads/sendUserFile';
 import { getStatement } from './statement';
 import { buildStatementCsv } from './statementCsv';
 
@@ -12,7 +12,9 @@ export const statementRoutes = [
   defineRoute(
     statementEndpoints.getStatementCsv,
     async (context, { user, params, httpResponse }) => {
-      sendFile(httpResponse, await buildStatementCsv(context, user, params.month), 'attachment');
+      await sendUserFile(context, user, httpResponse, () =>
+        buildStatementCsv(context, user, params.month),
+      );
     },
   ),
   defineRoute(statementEndpoints.getStatement, (context, { user, params, query }) =>
@@ -23,6 +25,8 @@ export const statementRoutes = [
   ),
   defineRoute(downloadStatement, async (context, { query, httpResponse }) => {
     const { user, resourceId } = await verifyDownloadToken(context, downloadStatement, query.token);
-    sendFile(httpResponse, await buildStatementCsv(context, user, resourceId), 'attachment');
+    await sendUserFile(context, user, httpResponse, () =>
+      buildStatementCsv(context, user, resourceId),
+    );
   }),
 ];

@@ -6,7 +6,7 @@ import type { StatementLine } from '@/contract/statements';
 import type { Language } from '@/contract/users';
 import type { ServerContext } from '@/server/context';
 import type { UserRow } from '../accounts/tables';
-import type { DownloadFile } from '../downloads/sendFile';
+import type { DownloadFile } from '../downloads/sendUserFile';
 import { listAllStatementLines } from './statement';
 
 const HEADERS: Record<Language, string[]> = {

@@ -1,6 +1,8 @@
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
+import { DOWNLOAD_LIMIT } from '@/server/features/downloads/sendUserFile';
 import { buildReceiptAttachment } from '@/server/features/receipts/receiptAttachment';
+import { addRateLimitPoints } from '@/server/http/rateLimits';
 import { createApiClient } from '@/test/support/apiClient';
 import { bookStay, parsePortTime, SERIES } from '@/test/support/parking';
 import { setUpTestServer } from '@/test/support/setUpTestServer';
@@ -98,6 +100,14 @@ test("a link's token works on no other route", async () => {
 
   expect((await createApiClient(server.url, token).get('/payments')).status).toBe(401);
   expect((await server.guest.get('/downloads/statement.csv', { token })).status).toBe(403);
+});
+
+test('downloads are rate limited', async () => {
+  const { driver, url } = await createReceiptLink();
+
+  await addRateLimitPoints(server.context, DOWNLOAD_LIMIT, driver.user.id, DOWNLOAD_LIMIT.points);
+
+  expect((await fetch(url)).status).toBe(429);
 });
 
 test('a session token is not a signed link', async () => {
