@@ -79,6 +79,16 @@ test('sends no debit without a valid routing number and consent', async () => {
   expect(mockApi.getRequests('createBookings')).toEqual([]);
 });
 
+test('repeats a missing consent beside the button', async () => {
+  await renderPaymentScreen();
+  await chooseMethod(/New bank account/);
+  await fillFields(BANK_FIELDS);
+
+  await pressPay();
+
+  expect(await screen.findAllByText('Authorize the debit to continue.')).toHaveLength(2);
+});
+
 test('the authorization names the amount, account, timing and way to revoke', async () => {
   await renderPaymentScreen({ isRequest: true });
   await chooseMethod(/New bank account/);

@@ -56,7 +56,7 @@ export function usePaymentAttempt({
 
   return {
     submitPayment,
-    error,
+    error: error ?? (selection.newMethodType === 'bank' ? selection.forms.consentError : undefined),
     isReady: selection.isReady,
     /** Whether the payment is being sent or confirmed. */
     isBusy: status === 'sending' || status === 'confirming',

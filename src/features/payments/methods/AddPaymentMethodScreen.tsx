@@ -28,6 +28,7 @@ export function AddPaymentMethodScreen({ navigation }: ScreenProps<'AddPaymentMe
   const [type, setType] = useState<NewMethodType>('card');
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<ApiError>();
+  const footerError = saveError ?? (type === 'bank' ? forms.consentError : undefined);
 
   async function saveMethod() {
     setSaveError(undefined);
@@ -57,10 +58,10 @@ export function AddPaymentMethodScreen({ navigation }: ScreenProps<'AddPaymentMe
       title={t('payments.methods.add')}
       footer={
         <>
-          {saveError && (
+          {footerError && (
             <Banner
               tone="danger"
-              message={getRefusalMessage(t, saveError) ?? getErrorMessage(saveError)}
+              message={getRefusalMessage(t, footerError) ?? getErrorMessage(footerError)}
             />
           )}
           <Button

@@ -47,7 +47,9 @@ export function MethodCard({ method }: { method: PaymentMethod }) {
           <Icon name={METHOD_ICONS[method.type]} size={24} color="primary" />
         </View>
         <View className="flex-1 gap-1">
-          <AppText variant="row">{name}</AppText>
+          <AppText variant="row">
+            {method.label} ••••&nbsp;{method.last4}
+          </AppText>
           {method.isDefault ? (
             <Badge label={t('payments.methods.default')} icon="checkmark" tone="info" />
           ) : (

@@ -23,6 +23,11 @@ const expirySchema = z
 
 const cardFormSchema = cardInputSchema.omit(EXPIRY_FIELDS).extend({ expiry: expirySchema });
 
+const CONSENT_ERROR: ApiError = {
+  code: 'validation_failed',
+  fields: { consent: 'consent_required' },
+};
+
 export type NewMethodForms = ReturnType<typeof useNewMethodForms>;
 
 /** The forms for a new card and a new bank account. Their numbers live only in this state. */
@@ -45,7 +50,8 @@ export function useNewMethodForms() {
     },
   });
   const isCardDirty = cardForm.formState.isDirty;
-  const isBankDirty = bankForm.formState.isDirty;
+  const { isDirty: isBankDirty, errors: bankErrors } = bankForm.formState;
+  const lacksOnlyConsent = Object.keys(bankErrors).join() === 'consent';
 
   /** Resolves with undefined, and shows the errors, when the form is invalid. */
   async function readInput(type: NewMethodType): Promise<NewMethodInput | undefined> {
@@ -82,5 +88,13 @@ export function useNewMethodForms() {
     return hasShownError;
   }
 
-  return { cardForm, bankForm, isDirty: isCardDirty || isBankDirty, readInput, showFieldErrors };
+  return {
+    cardForm,
+    bankForm,
+    isDirty: isCardDirty || isBankDirty,
+    /** For the footer: a checkbox takes no focus, so its own error may be scrolled out of view. */
+    consentError: lacksOnlyConsent ? CONSENT_ERROR : undefined,
+    readInput,
+    showFieldErrors,
+  };
 }
