@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '@/src/components/common';
 import * as account from '@/src/features/account';
+import * as lot from '@/src/features/lot';
 import * as parking from '@/src/features/parking';
 import * as terminals from '@/src/features/terminals';
 import * as traffic from '@/src/features/traffic';
@@ -48,5 +49,6 @@ export const TABS: Record<TabName, TabDefinition> = {
     path: 'account',
     icon: 'person-circle-outline',
     selectedIcon: 'person-circle',
+    Badge: lot.PendingApprovalBadge,
   },
 };

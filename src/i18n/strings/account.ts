@@ -9,6 +9,7 @@ export const account = defineStrings({
     },
   },
   groups: {
+    lot: { en: 'Run the lot', es: 'Operar el estacionamiento' },
     port: { en: 'Run the port', es: 'Administrar el puerto' },
     fleet: { en: 'Fleet', es: 'Flota' },
     parking: { en: 'My parking', es: 'Mi estacionamiento' },

@@ -5,11 +5,11 @@ import { pressTopButton, PROFILE, renderSignedIn } from './support';
 test.each([
   ['driver', []],
   ['dispatcher', ['Fleet']],
-  ['staff', ['Run the port']],
+  ['staff', ['Run the lot', 'Run the port']],
 ])('the role groups of a %s are %j', async (role, expectedGroups) => {
   await renderSignedIn('/account', { profile: { ...PROFILE, role } });
 
-  const groups = ['Fleet', 'Run the port'].filter((name) =>
+  const groups = ['Fleet', 'Run the lot', 'Run the port'].filter((name) =>
     screen.queryByRole('heading', { name }),
   );
 
@@ -37,4 +37,12 @@ test('without a mail app, Contact support shows the address', async () => {
   await pressTopButton(/Contact support/);
 
   expect(await screen.findByText('Write to parking@example.com.')).toBeOnTheScreen();
+});
+
+test('pending approvals are counted on their row and on the Account tab', async () => {
+  mockApi.setReply('listApprovals', { items: [], totalCount: 7 });
+
+  await renderSignedIn('/account', { profile: { ...PROFILE, role: 'staff' } });
+
+  await waitFor(() => expect(screen.getAllByText('7')).toHaveLength(2));
 });

@@ -18,6 +18,16 @@ interface MenuGroup {
 // `satisfies` keeps the keys narrow: `t` is very slow to type-check against the union of all keys.
 const MENU_GROUPS = [
   {
+    titleKey: 'account.groups.lot',
+    role: 'staff',
+    items: [
+      { screenName: 'Approvals', icon: 'checkmark-done-outline', labelKey: 'approvals.title' },
+      { screenName: 'Gate', icon: 'enter-outline', labelKey: 'gate.title' },
+      { screenName: 'StaffZones', icon: 'grid-outline', labelKey: 'staffZones.title' },
+      { screenName: 'OwedBookings', icon: 'cash-outline', labelKey: 'lot.owed.title' },
+    ],
+  },
+  {
     titleKey: 'account.groups.port',
     role: 'staff',
     items: [
