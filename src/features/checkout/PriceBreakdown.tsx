@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Quote, QuoteLine } from '@/contract/quotes';
-import { Card, DetailRow } from '@/src/components/common';
+import { Card, DetailRow, Divider } from '@/src/components/common';
 import { useFormat } from '@/src/hooks/useFormat';
 
 interface PriceBreakdownProps {
@@ -32,6 +32,7 @@ function LineRows({ line, quote, truckCount }: PriceBreakdownProps & { line: Quo
           valueColor="success"
         />
       )}
+      {multipliers.length > 0 && <Divider />}
       {multipliers.length > 0 && (
         <DetailRow
           label={[formatCents(subtotalCents), ...multipliers].join(' × ')}

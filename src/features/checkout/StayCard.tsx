@@ -12,6 +12,9 @@ export function StayCard({ zone, checkout }: { zone: ZoneQuote; checkout: Checko
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { quote, attempt, skipDates, changeStay } = checkout;
+  // A series whose first date is skipped begins with a later stay.
+  const { start, end } = quote.current?.occurrences[0] ?? quote.stay;
+  const stay = { ...quote.stay, start, end };
   return (
     <Card isPadded={false}>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-3 py-2.5">
@@ -22,9 +25,9 @@ export function StayCard({ zone, checkout }: { zone: ZoneQuote; checkout: Checko
       </View>
       <Divider />
       {quote.isClaim || attempt.isBusy ? (
-        <StaySummary stay={quote.stay} />
+        <StaySummary stay={stay} />
       ) : (
-        <StayPicker stay={quote.stay} onChange={changeStay} />
+        <StayPicker stay={stay} onChange={changeStay} />
       )}
       {skipDates.length > 0 && (
         <AppText variant="caption" color="label" className="-mt-1 px-3 pb-2.5">

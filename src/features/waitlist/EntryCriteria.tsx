@@ -16,7 +16,7 @@ export function EntryCriteria({ zoneName, criteria }: EntryCriteriaProps) {
   const { formatStay } = useFormat();
   const { equipment, power } = criteria;
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       <AppText variant="title">{zoneName ?? t('waitlist.anyZone')}</AppText>
       <IconLine icon="calendar-outline" text={formatStay(criteria)} />
       <IconLine

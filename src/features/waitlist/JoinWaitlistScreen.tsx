@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getBookingCutoff } from '@/contract/rules/stay';
 import { MAX_WAITLIST_ENTRIES, OFFER_MINUTES } from '@/contract/waitlist';
 import { useSearchZonesQuery } from '@/src/api/zones';
 import {
@@ -16,11 +17,24 @@ import {
   SubmitButton,
 } from '@/src/components/common';
 import { PushDeniedBanner } from '@/src/features/notices';
+import { useFormat } from '@/src/hooks/useFormat';
+import { usePort } from '@/src/hooks/usePort';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { AutoBookFields } from './AutoBookFields';
 import { EntryCriteria } from './EntryCriteria';
+import { IconLine } from './IconLine';
 import { useJoinForm } from './useJoinForm';
 import { useWaitlist } from './useWaitlist';
+
+/** An entry expires once its stay can no longer be booked, or requested. */
+function EntryExpiry({ start, isRequest }: { start: string; isRequest: boolean }) {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormat();
+  const { timeZone } = usePort();
+  const expiresAt = isRequest ? start : getBookingCutoff(new Date(start), timeZone);
+  const time = formatInstant(expiresAt, 'dateTime');
+  return <IconLine icon="hourglass-outline" text={t('waitlist.join.expiry', { time })} />;
+}
 
 export function JoinWaitlistScreen({ route, navigation }: ScreenProps<'JoinWaitlist'>) {
   const { t } = useTranslation();
@@ -52,6 +66,7 @@ export function JoinWaitlistScreen({ route, navigation }: ScreenProps<'JoinWaitl
         )}
         <Card>
           <EntryCriteria zoneName={zoneName} criteria={route.params} />
+          <EntryExpiry start={start} isRequest={Boolean(zoneId) && zones[0]?.mode === 'approval'} />
           <PortTimeNote at={start} />
         </Card>
         <Banner

@@ -27,7 +27,7 @@ export function OfferCountdown({ entry, now, isLink = false }: OfferCountdownPro
   const { color, tint } = TONES[remainingMs <= WARNING_THRESHOLD_MS ? 'warning' : 'success'];
   return (
     <View className="overflow-hidden rounded-control" style={{ backgroundColor: colors[tint] }}>
-      <View className="flex-row items-center gap-2 px-3 pb-2 pt-2.5">
+      <View className="flex-row items-center gap-2 px-3 py-1.5">
         <View className="flex-1">
           <AppText variant="bodyStrong" color={color}>
             {t('waitlist.offer.held')}
@@ -38,14 +38,19 @@ export function OfferCountdown({ entry, now, isLink = false }: OfferCountdownPro
               : t('waitlist.offer.deadline', { time: formatInstant(entry.offerExpiresAt, 'time') })}
           </AppText>
         </View>
-        <AppText
-          role="timer"
-          variant="figure"
-          color={color}
-          style={{ fontVariant: ['tabular-nums'] }}
-        >
-          {formatCountdown(remainingMs)}
-        </AppText>
+        <View className="items-end">
+          <AppText
+            role="timer"
+            variant="figure"
+            color={color}
+            style={{ fontVariant: ['tabular-nums'] }}
+          >
+            {formatCountdown(remainingMs)}
+          </AppText>
+          <AppText variant="small" color={color} className="-mt-1">
+            {t('waitlist.offer.remaining')}
+          </AppText>
+        </View>
         {isLink && <Icon name="chevron-forward" size={18} color={color} />}
       </View>
       <View

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { WaitlistEntry } from '@/contract/waitlist';
 import { useSession } from '@/src/hooks/useSession';
 import { getEntryStatus } from './entryStatus';
@@ -14,12 +15,13 @@ export function useOffer(entryId: string | undefined): Offer {
   const { isSignedIn } = useSession();
   const skip = !entryId || !isSignedIn;
   const { query, entries, now } = useWaitlist({ skip });
+  const [mountedAtMs] = useState(() => Date.now());
   if (skip) return { status: 'none' };
 
   const entry = entries.find(({ id }) => id === entryId);
   if (!entry || entry.status === 'waiting') {
     // The cached list can be older than the notice that announced the offer.
-    const isCurrent = query.isSuccess && !query.isFetching;
+    const isCurrent = (query.fulfilledTimeStamp ?? 0) >= mountedAtMs;
     return isCurrent ? { status: 'ended' } : { status: 'unknown', query };
   }
   if (entry.status === 'claimed' && entry.bookingId) {

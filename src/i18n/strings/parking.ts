@@ -21,7 +21,7 @@ export const parking = defineStrings({
     presets: {
       now: { en: 'Now', es: 'Ahora' },
       tonight: { en: 'Tonight', es: 'Esta noche' },
-      tomorrowNight: { en: 'Tomorrow night', es: 'La siguiente' },
+      tomorrowNight: { en: 'Tomorrow night', es: 'Mañana en la noche' },
     },
     kindsLabel: { en: 'Type of stay', es: 'Tipo de estancia' },
     kinds: {
@@ -127,7 +127,6 @@ export const parking = defineStrings({
       en: 'The port lists no amenities here.',
       es: 'El puerto no indica servicios aquí.',
     },
-    trucks: { en: 'Equipment and power', es: 'Equipo y electricidad' },
     rates: { en: 'Rates before tax', es: 'Tarifas antes de impuesto' },
     hourlyRate: { en: 'Per hour', es: 'Por hora' },
     dailyCap: { en: 'Daily cap', es: 'Tope diario' },

@@ -27,6 +27,7 @@ export const waitlist = defineStrings({
   offer: {
     held: { en: 'A space is held for you', es: 'Espacio apartado' },
     deadline: { en: 'Claim it by {{time}}', es: 'Hora límite: {{time}}' },
+    remaining: { en: 'min left', es: 'min restantes' },
     claim: { en: 'Claim space', es: 'Tomar espacio' },
     claimed: { en: 'This offer is already claimed.', es: 'Ya aceptaste esta oferta.' },
     ended: { en: 'This offer has ended', es: 'Esta oferta terminó' },
@@ -47,6 +48,7 @@ export const waitlist = defineStrings({
   },
   join: {
     title: { en: 'Join waitlist', es: 'Unirse a la lista de espera' },
+    expiry: { en: 'In line until {{time}}', es: 'En fila hasta el {{time}}' },
     free: { en: 'Joining is free', es: 'Unirse es gratis' },
     joined: { en: "You're on the waitlist.", es: 'Ya estás en la lista de espera.' },
     manage: { en: 'Open your waitlist', es: 'Abrir tu lista de espera' },

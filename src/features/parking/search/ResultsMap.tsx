@@ -12,6 +12,7 @@ import { getZoneOverlays } from '../zoneOverlays';
 import { ZoneCard } from './ZoneCard';
 
 const CARD_GAP = 8;
+const NEXT_CARD_VISIBLE_WIDTH = 24;
 
 const PIN_COLORS: Record<Availability, ColorName> = {
   free: 'success',
@@ -32,15 +33,18 @@ export function ResultsMap({ zones, search: { stay, now } }: ResultsMapProps) {
   const listRef = useRef<FlatList<ZoneResult>>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const listWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
-  const itemWidth = listWidth - 2 * GUTTER + CARD_GAP;
+  const itemWidth = listWidth - GUTTER - NEXT_CARD_VISIBLE_WIDTH;
+
+  function selectZone(index: number) {
+    setSelectedIndex(index);
+    listRef.current?.scrollToIndex({ index, animated: false });
+  }
 
   const overlays = zones.map((zone, index) => {
     const color =
       index === selectedIndex ? 'primary' : PIN_COLORS[getAvailability(zone, stay.start, now)];
-    return getZoneOverlays(zone, colors[color], () => {
-      setSelectedIndex(index);
-      listRef.current?.scrollToIndex({ index, animated: false });
-    });
+    const { pin, polygons } = getZoneOverlays(zone, colors[color]);
+    return { pin: { ...pin, onPress: () => selectZone(index) }, polygons };
   });
   const pins = overlays.map(({ pin }) => pin);
 

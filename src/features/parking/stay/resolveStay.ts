@@ -1,10 +1,10 @@
 import {
   addCalendarDays,
   getPortHourStart,
+  HOUR_MS,
   QUARTER_HOUR_MS,
   toInstant,
   toPortDate,
-  HOUR_MS,
   type TimeWindow,
 } from '@/contract/rules/portTime';
 import { validateStayLength } from '@/contract/rules/stay';

@@ -9,7 +9,7 @@ import {
   ScreenScroll,
 } from '@/src/components/common';
 import { OfferStatus } from '@/src/features/waitlist';
-import type { ScreenProps } from '@/src/navigation/routes';
+import type { ScreenProps, StackParams } from '@/src/navigation/routes';
 import { StayPicker } from '../stay/StayPicker';
 import { StaySummary } from '../stay/StaySummary';
 import { ModeBadge, ZoneBadges } from '../ZoneBadges';
@@ -48,9 +48,9 @@ function ZoneContent({ zone, detail }: { zone: ZoneResult; detail: ZoneDetail })
   );
 }
 
-export function ZoneDetailScreen({ route }: ScreenProps<'ZoneDetail'>) {
+function ZoneView({ params }: { params: StackParams['ZoneDetail'] }) {
   const { t } = useTranslation();
-  const detail = useZoneDetail(route.params);
+  const detail = useZoneDetail(params);
   const { offer, zoneQuery } = detail;
   // Until the offer has loaded, the quote is for the search's stay and must not be shown.
   const query = offer.status === 'unknown' ? { ...offer.query, currentData: undefined } : zoneQuery;
@@ -69,4 +69,9 @@ export function ZoneDetailScreen({ route }: ScreenProps<'ZoneDetail'>) {
       </ScreenScroll>
     </Screen>
   );
+}
+
+export function ZoneDetailScreen({ route: { params } }: ScreenProps<'ZoneDetail'>) {
+  // A tap on a notice can replace the params of the open screen.
+  return <ZoneView key={`${params.zoneId} ${params.waitlistEntryId}`} params={params} />;
 }

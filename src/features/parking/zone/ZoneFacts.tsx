@@ -54,12 +54,14 @@ export function ZoneFacts({ zone }: { zone: Zone }) {
   return (
     <>
       <Amenities zone={zone} />
-      <Section title={t('parking.zone.trucks')}>
+      <Section title={t('truck.equipmentLabel')}>
         <View className="flex-row flex-wrap gap-2">
           {zone.sizes.map((size) => (
             <Badge key={size} icon="checkmark" label={t(`truck.equipment.${size}`)} />
           ))}
         </View>
+      </Section>
+      <Section title={t('truck.powerLabel')}>
         <View className="flex-row flex-wrap gap-2">
           {zone.power.map((power) => (
             <Badge

@@ -28,7 +28,7 @@ export function useZoneDetail(params: StackParams['ZoneDetail']) {
   const quotedZone =
     query.currentData ?? searchResult.currentData?.items.find(({ id }) => id === params.zoneId);
   // The previous stay's response keeps the zone's description on screen while a new quote loads.
-  const zone = quotedZone ?? (query.data?.id === params.zoneId ? query.data : undefined);
+  const zone = quotedZone ?? query.data;
 
   return {
     search,
