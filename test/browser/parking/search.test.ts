@@ -1,0 +1,40 @@
+import { parsePortTime } from '@/test/support/parking';
+import { expect, expectAccessible, test } from '../support';
+import { clickButton } from '../support/accounts';
+import { chooseStay, openStayEditor } from '../support/parking';
+
+test("a map pin brings its zone's card into view", async ({ app, page, server }) => {
+  await server.createZone();
+  await server.createZone({ name: 'North Lot', lat: 33.78, dailyCapCents: 4000 });
+  await app.open('/parking');
+  await clickButton(page, 'Map');
+
+  await page.getByTitle('North Lot').click();
+
+  const card = page.getByTestId('zone-card').filter({ hasText: 'North Lot' });
+  await expect(card).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+});
+
+test.describe('a phone in New York at 02:30 on 2 June', () => {
+  test.use({
+    timezoneId: 'America/New_York',
+    serverOptions: { now: parsePortTime('2027-06-01 23:30') },
+  });
+
+  test('can still pick 1 June, in port time', async ({ app, page, server }) => {
+    await server.createZone();
+    await app.open('/parking');
+
+    await chooseStay(page, { Date: '2027-06-01', 'Start time': '23:30', 'End time': '02:30' });
+
+    await expect(
+      page.getByRole('button', { name: 'Tue, Jun 1, 23:30 – Wed, Jun 2, 02:30' }),
+    ).toBeVisible();
+    await expect(page.getByTestId('zone-card')).toContainText('$16.54');
+    await expect(page.getByText('Times are in port time (Los Angeles, UTC−7).')).toBeVisible();
+    await openStayEditor(page);
+    await expect(page.getByLabel('Date', { exact: true })).toHaveAttribute('min', '2027-06-01');
+    await expectAccessible(page);
+  });
+});
