@@ -30,7 +30,8 @@ export function canCancel(booking: Booking, now: Date): boolean {
   return isPending(booking) || (booking.status === 'confirmed' && isInWindow);
 }
 
-export function canExtend(booking: Booking, now: Date): boolean {
+/** Whether the stay is paid for and has not ended. Only such a stay can be extended. */
+export function isPassValid(booking: Booking, now: Date): boolean {
   return isBooked(booking) && !hasEnded(booking, now) && booking.owedCents === 0;
 }
 

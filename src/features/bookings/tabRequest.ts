@@ -1,7 +1,7 @@
 import type { BookingTab } from '@/contract/bookings';
 
 /** The tabs whose bookings have a pass. */
-export const PASS_TABS: BookingTab[] = ['active', 'upcoming'];
+const PASS_TABS: BookingTab[] = ['active', 'upcoming'];
 
 // Only a list's first page is stored on the device, so these tabs ask for the largest page.
 const PASS_PAGE_SIZE = 200;

@@ -70,7 +70,7 @@ export const bookings = defineStrings({
     plate: { en: 'Plate', es: 'Placa' },
     space: { en: 'Space', es: 'Espacio' },
     spaceAtStart: { en: 'Space given when the stay starts', es: 'El espacio se asigna al empezar' },
-    spaceAtGate: { en: 'Ask for your space at the gate', es: 'Pide tu espacio en la entrada' },
+    spaceAtGate: { en: 'Ask for your space at the gate', es: 'Pide tu espacio en la caseta' },
     from: { en: 'From', es: 'Desde' },
     until: { en: 'Until', es: 'Hasta' },
     order: { en: 'Order', es: 'Pedido' },

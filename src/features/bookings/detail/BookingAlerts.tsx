@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Booking, BookingDetail } from '@/contract/bookings';
+import { HOUR_MS } from '@/contract/rules/portTime';
 import { Banner } from '@/src/components/common';
 import { useFormat } from '@/src/hooks/useFormat';
 import { hasEnded, isOverstaying, isPending, needsAnotherMethod } from '../bookingRules';
-import { HOUR_MS } from '@/contract/rules/portTime';
 
 const ENDING_SOON_MS = HOUR_MS;
 

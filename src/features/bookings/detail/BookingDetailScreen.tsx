@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { BookingStatus } from '@/contract/bookings';
 import { PortTimeNote, QueryState, Screen, ScreenScroll } from '@/src/components/common';
 import { useIsOffline } from '@/src/hooks/useIsOffline';
 import { usePolling } from '@/src/hooks/usePolling';
@@ -18,6 +19,9 @@ import { ManageMenu } from './ManageMenu';
 
 /** Applies while a driver at the gate waits for the space number. */
 const STATUS_CHANGE_POLL_INTERVAL_MS = 3000;
+
+/** Shared text has no status, so a booking in one of these would read as a valid one. */
+const VOID_STATUSES: BookingStatus[] = ['rejected', 'cancelled', 'expired'];
 
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
   const { t } = useTranslation();
@@ -42,9 +46,9 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
           // A notice can open another booking in this screen. The key closes the open sheets.
           <Fragment key={booking.id}>
             <BookingAlerts booking={booking} pendingExtension={pendingExtension} now={now} />
-            <Pass booking={booking} />
+            <Pass booking={booking} now={now} />
             <PortTimeNote at={booking.start} />
-            <PassActions booking={booking} />
+            {!VOID_STATUSES.includes(booking.status) && <PassActions booking={booking} />}
             {(isBooked(booking) || isPending(booking)) && (
               <>
                 <ManageMenu booking={booking} />

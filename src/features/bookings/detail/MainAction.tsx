@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Booking } from '@/contract/bookings';
 import { Button } from '@/src/components/common';
 import { useIsOffline } from '@/src/hooks/useIsOffline';
-import { canExtend, isBooked, isPending, needsAnotherMethod } from '../bookingRules';
+import { isBooked, isPassValid, isPending, needsAnotherMethod } from '../bookingRules';
 import { useBookAgain } from './useBookAgain';
 
 type MainActionName = 'payAgain' | 'changeMethod' | 'extendStay' | 'bookAgain';
@@ -15,7 +15,7 @@ export function getMainActionName(
 ): MainActionName | undefined {
   if (booking.owedCents > 0) return 'payAgain';
   if (needsAnotherMethod(booking)) return 'changeMethod';
-  if (canExtend(booking, now) && !hasPendingExtension) return 'extendStay';
+  if (isPassValid(booking, now) && !hasPendingExtension) return 'extendStay';
   return isBooked(booking) || isPending(booking) ? undefined : 'bookAgain';
 }
 

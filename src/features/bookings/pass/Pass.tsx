@@ -7,9 +7,14 @@ import { AppText, Card, Icon } from '@/src/components/common';
 import { SINGLE_LINE_MAX_FONT_SCALE } from '@/src/constants/typography';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useTheme } from '@/src/providers/ThemeProvider';
-import { isBooked } from '../bookingRules';
+import { isPassValid } from '../bookingRules';
 import { BookingStatusBadge } from '../BookingStatusBadge';
 import { useBookingText } from '../useBookingText';
+
+interface PassProps {
+  booking: Booking;
+  now: Date;
+}
 
 function PassLabel({ children }: { children: ReactNode }) {
   return (
@@ -19,10 +24,11 @@ function PassLabel({ children }: { children: ReactNode }) {
   );
 }
 
-/** Only a pass that admits the truck is navy, so an attendant can tell one from a distance. */
-function PassHeader({ booking }: { booking: Booking }) {
+/** Only a valid pass has the primary color, so an attendant can tell one from a distance. */
+function PassHeader({ booking, now }: PassProps) {
   const { t } = useTranslation();
-  const isValid = isBooked(booking);
+  const isValid = isPassValid(booking, now);
+  const hasStarted = now >= new Date(booking.start);
   const color = isValid ? 'onPrimary' : 'label';
   return (
     <View className={`flex-row items-center gap-4 p-4 ${isValid ? 'bg-primary' : 'bg-muted'}`}>
@@ -32,7 +38,7 @@ function PassHeader({ booking }: { booking: Booking }) {
         </AppText>
         {isValid && booking.spaceNo === null && (
           <AppText color={color}>
-            {t(`bookings.pass.${booking.status === 'active' ? 'spaceAtGate' : 'spaceAtStart'}`)}
+            {t(`bookings.pass.${hasStarted ? 'spaceAtGate' : 'spaceAtStart'}`)}
           </AppText>
         )}
       </View>
@@ -79,13 +85,13 @@ function DashedDivider() {
   );
 }
 
-export function Pass({ booking }: { booking: Booking }) {
+export function Pass({ booking, now }: PassProps) {
   const { t } = useTranslation();
   const { describeEquipment, describeLoad, describeSeries } = useBookingText();
   const loadText = describeLoad(booking);
   return (
-    <Card testID="pass" isPadded={false} isHighlighted={isBooked(booking)}>
-      <PassHeader booking={booking} />
+    <Card testID="pass" isPadded={false} isHighlighted={isPassValid(booking, now)}>
+      <PassHeader booking={booking} now={now} />
       <View className="gap-4 p-4">
         <View>
           <View className="flex-row flex-wrap items-center justify-between gap-2">

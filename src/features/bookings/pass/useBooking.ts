@@ -1,9 +1,9 @@
+import { shallowEqual } from 'react-redux';
 import { BOOKING_TABS, type Booking } from '@/contract/bookings';
 import { bookingsApi, useGetBookingQuery } from '@/src/api/bookings';
 import { getVisibleData } from '@/src/components/common';
 import { useAppSelector } from '@/src/store/hooks';
 import type { RootState } from '@/src/store/rootReducer';
-import { shallowEqual } from 'react-redux';
 import { getTabRequest } from '../tabRequest';
 
 interface BookingCopy {

@@ -48,7 +48,7 @@ function DayColumn({ date, peakUse, totalSpaces }: DayColumnProps) {
           fill={isFull ? colors.danger : colors.primary}
         />
       </Svg>
-      <AppText {...LABEL_PROPS} color="secondary" className="text-center">
+      <AppText {...LABEL_PROPS} variant="caption" color="secondary" className="text-center">
         {`${formatDate(date, 'weekday')}\n${new Date(date).getUTCDate()}`}
       </AppText>
     </View>
@@ -58,7 +58,7 @@ function DayColumn({ date, peakUse, totalSpaces }: DayColumnProps) {
 /** One week per row, so that the same weekdays line up. */
 export function OccupancyChart({ items, totalSpaces }: Occupancy) {
   return (
-    <View className="flex-row flex-wrap justify-between gap-y-4">
+    <View className="flex-row flex-wrap justify-between gap-y-7">
       {items.map((day) => (
         <DayColumn key={day.date} {...day} totalSpaces={totalSpaces} />
       ))}
