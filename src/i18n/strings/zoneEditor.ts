@@ -4,7 +4,7 @@ export const zoneEditor = defineStrings({
   newTitle: { en: 'New zone', es: 'Nueva zona' },
   editTitle: { en: 'Edit zone', es: 'Editar zona' },
   saved: { en: 'Zone saved.', es: 'Zona guardada.' },
-  hasErrors: { en: 'Some fields above need fixing.', es: 'Hay campos por corregir más arriba.' },
+  hasErrors: { en: 'Some fields need fixing.', es: 'Hay campos por corregir.' },
   name: { en: 'Name', es: 'Nombre' },
   spaces: { en: 'Spaces', es: 'Espacios' },
   spacesNote: {
