@@ -1,6 +1,7 @@
 import { bookingReplies } from './bookings';
 import { fleetReplies } from './fleet';
 import { liveReplies } from './live';
+import { lotReplies } from './lot';
 import { noticeReplies } from './notices';
 import { paymentReplies } from './payments';
 import { portReplies } from './port';
@@ -12,6 +13,7 @@ export const CANNED_REPLIES = {
   ...bookingReplies,
   ...fleetReplies,
   ...liveReplies,
+  ...lotReplies,
   ...noticeReplies,
   ...paymentReplies,
   ...portReplies,
