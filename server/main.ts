@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { systemClock as clock } from './adapters/clock';
 import { createHyperswitchProcessor, hyperswitchSettingsSchema } from './adapters/hyperswitch';
 import { createPushSender } from './adapters/push/createPushSender';
-import { pushSettingsSchema } from './adapters/push/settings';
+import { readPushSettings } from './adapters/push/settings';
 import { createSmtpMailer, smtpSettingsSchema } from './adapters/smtpMailer';
 import { createServer } from './createServer';
 import { connectDatabase } from './db/connection';
@@ -18,7 +18,6 @@ const productionSettingsSchema = z.object({
   ...serverSettingsSchema.shape,
   ...smtpSettingsSchema.shape,
   ...hyperswitchSettingsSchema.shape,
-  ...pushSettingsSchema.shape,
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
@@ -31,6 +30,7 @@ const SHUTDOWN_GRACE_MS = 20_000;
 
 runEntryPoint(async () => {
   const settings = readSettings(productionSettingsSchema);
+  const pushSettings = readPushSettings(process.env);
   const logger = createLogger(settings.LOG_LEVEL);
   const db = await connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger);
   await migrateDatabase(db);
@@ -42,7 +42,7 @@ runEntryPoint(async () => {
     logger,
     payments: createHyperswitchProcessor(settings, { clock, logger }),
     mail: createSmtpMailer(settings, logger),
-    push: createPushSender(settings, clock, logger),
+    push: createPushSender(pushSettings, clock, logger),
   };
   const listener = await startListening(createServer(context), settings.PORT, settings.HOST);
   const backgroundWork = settings.BACKGROUND_WORK ? startBackgroundWork(context) : undefined;

@@ -7,16 +7,18 @@ import type { PushSettings } from './settings';
 
 /** Sends each message straight to its phone's platform. It connects at the first message. */
 export function createPushSender(
-  settings: PushSettings,
+  { apns, fcm }: PushSettings,
   clock: Clock,
   logger: Logger,
 ): ClosablePushSender {
   const senders = {
-    ios: createApnsSender(settings, clock, logger),
-    android: createFcmSender(settings, clock, logger),
+    ios: apns && createApnsSender(apns, clock, logger),
+    android: fcm && createFcmSender(fcm, clock, logger),
   };
+  if (!apns) logger.warn('Push to iOS is off: no APNS_ setting is present');
+  if (!fcm) logger.warn('Push to Android is off: no FCM_ setting is present');
   return {
-    sendPush: (message) => senders[message.platform].sendPush(message),
-    close: () => senders.ios.close(),
+    sendPush: async (message) => (await senders[message.platform]?.sendPush(message)) ?? 'rejected',
+    close: async () => senders.ios?.close(),
   };
 }

@@ -1,6 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { readSettings } from '@/server/settings';
 
 /** A string that `parse` converts. An exception becomes an issue with `message`. */
 function createParsedSchema<Value>(parse: (text: string) => Value, message: string) {
@@ -62,6 +63,20 @@ export const fcmSettingsSchema = timeoutSettingsSchema.extend({
 });
 export type FcmSettings = z.output<typeof fcmSettingsSchema>;
 
-/** Each `…_FILE` setting is parsed to the content of its file. */
-export const pushSettingsSchema = apnsSettingsSchema.extend(fcmSettingsSchema.shape);
-export type PushSettings = z.output<typeof pushSettingsSchema>;
+export interface PushSettings {
+  apns: ApnsSettings | undefined;
+  fcm: FcmSettings | undefined;
+}
+
+/**
+ * A port may publish the app for one platform only, so a platform with no setting at all is off.
+ * Each `…_FILE` setting is parsed to the content of its file.
+ */
+export function readPushSettings(environment: Record<string, string | undefined>): PushSettings {
+  const hasSetting = (prefix: string) =>
+    Object.entries(environment).some(([name, value]) => name.startsWith(prefix) && value);
+  return {
+    apns: hasSetting('APNS_') ? readSettings(apnsSettingsSchema, environment) : undefined,
+    fcm: hasSetting('FCM_') ? readSettings(fcmSettingsSchema, environment) : undefined,
+  };
+}

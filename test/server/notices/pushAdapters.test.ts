@@ -1,8 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createPushSender } from '@/server/adapters/push/createPushSender';
-import { pushSettingsSchema } from '@/server/adapters/push/settings';
+import { readPushSettings } from '@/server/adapters/push/settings';
 import { createLogger } from '@/server/logger';
-import { readSettings } from '@/server/settings';
 import { APNS_DEVICE, FCM_DEVICE, startPushServers } from '@/test/support/pushServers';
 
 const CONTENT = {
@@ -29,13 +28,13 @@ beforeEach(() => {
 });
 afterAll(() => servers.stop());
 
-function readPushSettings(overrides) {
-  return readSettings(pushSettingsSchema, { ...servers.environment, ...overrides });
+function readTestSettings(overrides) {
+  return readPushSettings({ ...servers.environment, ...overrides });
 }
 
 function createSender(overrides = {}) {
   const sender = createPushSender(
-    readPushSettings(overrides),
+    readTestSettings(overrides),
     { now: () => now },
     createLogger('silent'),
   );
@@ -197,21 +196,34 @@ describe('FCM', () => {
 
 describe('settings', () => {
   test('an unreadable key file is named', () => {
-    expect(() => readPushSettings({ APNS_KEY_FILE: 'missing.p8' })).toThrow(
+    expect(() => readTestSettings({ APNS_KEY_FILE: 'missing.p8' })).toThrow(
       'APNS_KEY_FILE is invalid (expected the path of a readable file)',
     );
   });
 
-  test('swapped key files are both named', () => {
-    const { APNS_KEY_FILE, FCM_SERVICE_ACCOUNT_FILE } = servers.environment;
+  test('a service account file given as the APNs key is named', () => {
+    const overrides = { APNS_KEY_FILE: servers.environment.FCM_SERVICE_ACCOUNT_FILE };
 
-    expect(() =>
-      readPushSettings({
-        APNS_KEY_FILE: FCM_SERVICE_ACCOUNT_FILE,
-        FCM_SERVICE_ACCOUNT_FILE: APNS_KEY_FILE,
-      }),
-    ).toThrow(
-      'APNS_KEY_FILE is invalid (expected an APNs .p8 key); FCM_SERVICE_ACCOUNT_FILE is invalid (expected the JSON key of a service account)',
+    expect(() => readTestSettings(overrides)).toThrow(
+      'APNS_KEY_FILE is invalid (expected an APNs .p8 key)',
     );
   });
+
+  test('an APNs key given as the service account file is named', () => {
+    const overrides = { FCM_SERVICE_ACCOUNT_FILE: servers.environment.APNS_KEY_FILE };
+
+    expect(() => readTestSettings(overrides)).toThrow(
+      'FCM_SERVICE_ACCOUNT_FILE is invalid (expected the JSON key of a service account)',
+    );
+  });
+});
+
+test('a platform without any setting is off', async () => {
+  const sender = createSender({ FCM_URL: '', FCM_SERVICE_ACCOUNT_FILE: '' });
+
+  expect(await sender.sendPush({ ...FCM_DEVICE, ...CONTENT })).toBe('rejected');
+});
+
+test('a platform with only some of its settings names the missing one', () => {
+  expect(() => readTestSettings({ APNS_KEY_ID: '' })).toThrow('APNS_KEY_ID is missing');
 });
