@@ -1,5 +1,5 @@
 import type { BookingNoticePayload } from '@/contract/noticePayload';
-import { getFirstRow } from '@/server/db/rows';
+import { getFirstRow, groupRows } from '@/server/db/rows';
 import type { CapacityScope } from '../capacity/scope';
 import { createNotices, notifyStaff, type NewNotice } from '../notices/createNotices';
 import type { BookingRecord } from './queries';
@@ -8,7 +8,7 @@ type NoticeKind = BookingNoticePayload['kind'];
 type NoticeExtras = Pick<BookingNoticePayload, 'amountCents' | 'reason' | 'receiptPaymentId'>;
 
 /** One notice for `group`, which is non-empty and belongs to one order. */
-export function buildBookingNotice(
+function buildBookingNotice(
   kind: NoticeKind,
   group: BookingRecord[],
   extras: NoticeExtras = {},
@@ -49,4 +49,19 @@ export async function notifyStaffOf(
   extras?: NoticeExtras,
 ): Promise<void> {
   if (group.length > 0) await notifyStaff(scope, buildBookingNotice(kind, group, extras).payload);
+}
+
+/** Sends one notice for each set of `stays` that share an order and a period, such as a fleet. */
+export function notifyEachOwner(
+  scope: Pick<CapacityScope, 'tx' | 'now'>,
+  kind: NoticeKind,
+  stays: BookingRecord[],
+): Promise<void> {
+  const groups = groupRows(stays, ({ orderNo, start, end }) =>
+    JSON.stringify([orderNo, start, end]),
+  );
+  return createNotices(
+    scope,
+    [...groups.values()].map((group) => buildBookingNotice(kind, group)),
+  );
 }

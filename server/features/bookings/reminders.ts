@@ -4,8 +4,7 @@ import type { StorageContext } from '@/server/context';
 import { updateRows } from '@/server/db/preparedWrites';
 import { runTransaction } from '@/server/db/transaction';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
-import { createNotices } from '../notices/createNotices';
-import { buildBookingNotice } from './bookingNotices';
+import { notifyEachOwner } from './bookingNotices';
 import { lockBookings } from './queries';
 import { bookings } from './tables';
 
@@ -45,10 +44,7 @@ function sendReminderBatch(
     const stays = await lockBookings(tx, isDue).limit(SWEEP_BATCH_SIZE);
     if (stays.length === 0) return 0;
     await updateRows(tx, bookings, stays, { [reminder.flag]: false });
-    await createNotices(
-      { tx, now },
-      stays.map((stay) => buildBookingNotice(reminder.kind, [stay])),
-    );
+    await notifyEachOwner({ tx, now }, reminder.kind, stays);
     return stays.length;
   });
 }

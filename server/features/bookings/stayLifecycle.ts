@@ -5,8 +5,7 @@ import { getFirstRow } from '@/server/db/rows';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
 import type { CapacityScope } from '../capacity/scope';
-import { createNotices } from '../notices/createNotices';
-import { buildBookingNotice, notifyStaffOf } from './bookingNotices';
+import { notifyEachOwner, notifyStaffOf } from './bookingNotices';
 import { lockBookings, type BookingRecord } from './queries';
 import { lockFreeSpaceNumbers } from './spaceNumbers';
 import { applyBookingEvent } from './stateMachine';
@@ -98,10 +97,7 @@ async function startStaysInZone(scope: CapacityScope, zoneId: string): Promise<v
       await notifyStaffOf(scope, 'staff_no_space_number', [stay]);
     }
   }
-  await createNotices(
-    scope,
-    numbered.map((stay) => buildBookingNotice('stay_started', [stay])),
-  );
+  await notifyEachOwner(scope, 'stay_started', numbered);
 }
 
 /** Activates the stays that have begun. One that finds no free number gets the next to come free. */

@@ -22,16 +22,20 @@ export function getNoticeDeadline(payload: NoticePayload): Date | undefined {
 
 /** Matches a booking while `payload` is true. Undefined for a notice that records a past event. */
 function buildBookingCondition(payload: BookingNoticePayload): SQL | undefined {
-  const isBooking = eq(bookings.id, payload.bookingId);
   const isInOrder = eq(bookings.orderNo, payload.orderNo);
+  const isSameStay = and(isInOrder, eq(bookings.start, new Date(payload.start)));
   const isPending = and(isInOrder, eq(bookings.status, 'pending_approval'));
   switch (payload.kind) {
     case 'stay_starts_soon':
-      return and(isBooking, eq(bookings.status, 'confirmed'));
+      return and(isSameStay, eq(bookings.status, 'confirmed'));
     case 'stay_started':
-      return and(isBooking, eq(bookings.status, 'active'));
+      return and(isSameStay, eq(bookings.status, 'active'));
     case 'stay_ends_soon':
-      return and(isBooking, eq(bookings.status, 'active'), eq(bookings.end, new Date(payload.end)));
+      return and(
+        isSameStay,
+        eq(bookings.status, 'active'),
+        eq(bookings.end, new Date(payload.end)),
+      );
     case 'request_received':
     case 'staff_request_received':
       return isPending;

@@ -170,3 +170,16 @@ describe('leaving early', () => {
     expectError(await driver.post(`/bookings/${booking.id}/leave`), 'invalid_booking_state');
   });
 });
+
+test('the trucks of a fleet order share one reminder', async () => {
+  const dispatcher = await server.createUser({ role: 'dispatcher' });
+  const fleetZone = await server.createZone({ name: 'Fleet Lot', totalSpaces: 2 });
+  const trucks = ['TRK1', 'TRK2'].map((plate) => ({ plate, driverName: 'Luis Ortega' }));
+  await bookStay(dispatcher, fleetZone, { plate: undefined, trucks });
+
+  await setPortTime('2027-06-01 07:30');
+
+  expect(await listNoticePayloads(server, dispatcher, 'stay_starts_soon')).toMatchObject([
+    { bookingCount: 2 },
+  ]);
+});

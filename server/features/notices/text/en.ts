@@ -65,17 +65,23 @@ export const englishTemplates: NoticeTemplates = {
       body: `${values.zone}: ${values.summary}.`,
       paymentNote: describeCharge(values),
     }),
-    stay_started: ({ zone, plate, spaceNo, endDateTime }) => ({
-      title: `Park in space ${spaceNo}`,
-      body: `${plate} has space ${spaceNo} at ${zone} until ${endDateTime}.`,
-    }),
+    stay_started: ({ zone, plate, summary, spaceNo, endDateTime, isPlural }) =>
+      isPlural
+        ? {
+            title: 'Your trucks have their spaces',
+            body: `${zone}: ${summary}. Each booking shows its space number.`,
+          }
+        : {
+            title: `Park in space ${spaceNo}`,
+            body: `${plate} has space ${spaceNo} at ${zone} until ${endDateTime}.`,
+          },
     stay_starts_soon: ({ zone, summary, startTime }) => ({
       title: `Parking starts at ${startTime}`,
       body: `${zone}: ${summary}. You get the space number when it starts.`,
     }),
-    stay_ends_soon: ({ zone, plate, endTime }) => ({
+    stay_ends_soon: ({ zone, plate, endTime, isPlural }) => ({
       title: `Parking ends at ${endTime}`,
-      body: `${plate} is due out of ${zone}. Extend the stay if you need more time.`,
+      body: `${isPlural ? 'Your trucks are' : `${plate} is`} due out of ${zone}. Extend the stay if you need more time.`,
     }),
     staff_request_received: ({ zone, summary }) => ({
       title: 'New request to review',

@@ -67,17 +67,23 @@ export const spanishTemplates: NoticeTemplates = {
       body: `${values.zone}: ${values.summary}.`,
       paymentNote: describeCharge(values),
     }),
-    stay_started: ({ zone, plate, spaceNo, endDateTime }) => ({
-      title: `Estaciónate en el espacio ${spaceNo}`,
-      body: `${plate} tiene el espacio ${spaceNo} en ${zone} hasta el ${endDateTime}.`,
-    }),
+    stay_started: ({ zone, plate, summary, spaceNo, endDateTime, isPlural }) =>
+      isPlural
+        ? {
+            title: 'Tus camiones ya tienen espacio',
+            body: `${zone}: ${summary}. Cada reserva muestra su número de espacio.`,
+          }
+        : {
+            title: `Estaciónate en el espacio ${spaceNo}`,
+            body: `${plate} tiene el espacio ${spaceNo} en ${zone} hasta el ${endDateTime}.`,
+          },
     stay_starts_soon: ({ zone, summary, startTime }) => ({
       title: `Tu estancia empieza a ${addArticle(startTime)}`,
-      body: `${zone}: ${summary}. Recibirá el número de espacio cuando empiece.`,
+      body: `${zone}: ${summary}. Recibirás el número de espacio cuando empiece.`,
     }),
-    stay_ends_soon: ({ zone, plate, endTime }) => ({
+    stay_ends_soon: ({ zone, plate, endTime, isPlural }) => ({
       title: `Tu estancia termina a ${addArticle(endTime)}`,
-      body: `${plate} debe salir de ${zone}. Extiende la estancia si necesitas más tiempo.`,
+      body: `${isPlural ? 'Tus camiones deben' : `${plate} debe`} salir de ${zone}. Extiende la estancia si necesitas más tiempo.`,
     }),
     staff_request_received: ({ zone, summary }) => ({
       title: 'Nueva solicitud por revisar',
