@@ -25,6 +25,8 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
   return {
     noHandleSignals: true,
     parsedCronItems: [],
+    // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (_level, message) => context.logger.debug(message)),
     taskList: Object.fromEntries(
       jobHandlers.map((handler) => [handler.name, createTask(context, handler)]),
