@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSmtpMailer, smtpSettingsSchema } from '@/server/adapters/smtpMailer';
 import { createLogger } from '@/server/logger';
 import { readSettings } from '@/server/settings';
+import { startSmtpServer } from '@/test/support/smtpServer';
 
 const MESSAGE = {
   to: 'ana@example.com',
@@ -17,31 +15,16 @@ function createRefusal(responseCode) {
 }
 
 async function startMailer(handlers = {}, environment = {}) {
-  const received = [];
   const logLines = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    closeTimeout: 1,
+  const { port, received, stop } = await startSmtpServer({
+    authOptional: false,
     onAuth: ({ username, password }, _session, callback) =>
       password === 'p@ss/word' ? callback(null, { user: username }) : callback(createRefusal(535)),
-    async onData(stream, { envelope, user }, callback) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      received.push({
-        user,
-        sender: envelope.mailFrom.address,
-        recipients,
-        source: await text(stream),
-      });
-      callback();
-    },
     ...handlers,
   });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
+  onTestFinished(stop);
   const settings = readSettings(smtpSettingsSchema, {
-    SMTP_URL: `smtp://drayside:p%40ss%2Fword@127.0.0.1:${smtpServer.server.address().port}`,
+    SMTP_URL: `smtp://drayside:p%40ss%2Fword@127.0.0.1:${port}`,
     MAIL_FROM: 'Port Parking <parking@port.example>',
     ...environment,
   });
