@@ -22,7 +22,6 @@ export const ERROR_STATUS = {
   last_staff_member: 409,
 
   // Zones
-  zone_name_taken: 409,
   bookings_stranded: 409,
 
   // Bookings

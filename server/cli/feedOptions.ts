@@ -1,7 +1,7 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { FeedKind } from '@/contract/feeds';
+import { toSearchText } from '@/contract/rules/searchText';
 import type { StorageContext } from '@/server/context';
-import { toSearchText } from '@/server/db/searchText';
 import { ROW_KINDS } from '@/server/features/feeds/kinds/registry';
 import type { RowKind } from '@/server/features/feeds/kinds/rowKind';
 import { DATE_ORDERS, DECIMAL_MARKS, type FeedMapping } from '@/server/features/feeds/mapping';

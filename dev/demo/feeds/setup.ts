@@ -1,8 +1,8 @@
 import { and, between, eq, gt, inArray, or } from 'drizzle-orm';
 import type { FeedKind } from '@/contract/feeds';
 import { addCalendarDays, toInstant, toPortDate } from '@/contract/rules/portTime';
+import { toSearchText } from '@/contract/rules/searchText';
 import type { ServerContext } from '@/server/context';
-import { toSearchText } from '@/server/db/searchText';
 import { cameras, cameraSnapshots } from '@/server/features/cameras/tables';
 import { createFeedKey } from '@/server/features/feeds/keys';
 import { feeds, gateVisits, type FeedRow } from '@/server/features/feeds/tables';

@@ -1,7 +1,8 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Placeholder } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Queryable, Transaction } from '@/server/db/connection';
 import { lockUser } from '@/server/db/locks';
+import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { createAccountDeletedError } from './errors';
 import { users, type UserRow } from './tables';
 
@@ -19,14 +20,22 @@ export async function lockUserByEmail(
   return user;
 }
 
-function matchActiveUser(userId: string) {
+function matchActiveUser(userId: string | Placeholder) {
   return and(eq(users.id, userId), isNull(users.deletedAt));
 }
+
+const selectActiveUser = definePreparedQuery('select_active_user', (db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(matchActiveUser(sql.placeholder('userId'))),
+);
 
 /** `lockUser` for a request that adds to the account, which must not follow its deletion. */
 export async function lockActiveUser(tx: Transaction, userId: string): Promise<void> {
   await lockUser(tx, userId);
-  if ((await tx.$count(users, matchActiveUser(userId))) === 0) throw createAccountDeletedError();
+  const [user] = await selectActiveUser(tx).execute({ userId });
+  if (!user) throw createAccountDeletedError();
 }
 
 /** Throws a 401 when the account was deleted after the request was authorized. */

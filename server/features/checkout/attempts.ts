@@ -6,9 +6,9 @@ import type { PaymentInput } from '@/contract/paymentInput';
 import type { Consent, PaymentSource } from '@/server/adapters/paymentProcessor';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/connection';
-import { lockUser } from '@/server/db/locks';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { ApiError, requireFound } from '@/server/http/ApiError';
+import { lockActiveUser } from '../accounts/queries';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
 import type { CapacityScope } from '../capacity/scope';
 import { executePayment } from '../payments/operations';
@@ -101,7 +101,7 @@ export async function runAttempt(
   const { db } = context;
   const started = await retryAfterExpiringHolds(context, () =>
     runCapacityTransaction(context, async (scope) => {
-      await lockUser(scope.tx, attempt.userId);
+      await lockActiveUser(scope.tx, attempt.userId);
       const previous = await findLatestAttempt(scope.tx, attempt.userId, attempt.idempotencyKey);
       if (!previous || previous.outcome === 'refused')
         return { isReplay: false as const, ...(await prepare(scope)) };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { toSearchText } from '@/contract/rules/searchText';
 import type { Queryable } from '@/server/db/connection';
 import { isConstraintViolation } from '@/server/db/errors';
-import { toSearchText } from '@/server/db/searchText';
 import { insertTerminal } from '../terminals/editing';
 import { terminals, type TerminalRow } from '../terminals/tables';
 import { MAX_TERMINALS } from './limits';

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { RosterDriver, RosterDriverInput } from '@/contract/fleet';
+import { toSearchText } from '@/contract/rules/searchText';
 import type { Transaction } from '@/server/db/connection';
 import { getFirstRow } from '@/server/db/rows';
-import { toSearchText } from '@/server/db/searchText';
 import { requireFound } from '@/server/http/ApiError';
 import { assertBelowSizeLimit, driverColumns, isOwnRow } from './roster';
 import { rosterDrivers } from './tables';

@@ -2,9 +2,9 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { MAX_ROSTER_SIZE, type Roster } from '@/contract/fleet';
 import type { Database, Queryable, Transaction } from '@/server/db/connection';
 import { isConstraintViolation } from '@/server/db/errors';
-import { lockUser } from '@/server/db/locks';
 import { runTransaction } from '@/server/db/transaction';
 import { ApiError, createValidationError, requireFound } from '@/server/http/ApiError';
+import { lockActiveUser } from '../accounts/queries';
 import {
   rosterDrivers,
   rosterTrucks,
@@ -54,7 +54,7 @@ export async function editRoster<Result>(
 ): Promise<Result> {
   try {
     return await runTransaction(db, async (tx) => {
-      await lockUser(tx, userId);
+      await lockActiveUser(tx, userId);
       return edit(tx);
     });
   } catch (error) {

@@ -4,9 +4,9 @@ import { MAX_PAYMENT_METHODS, type NewMethodInput } from '@/contract/paymentMeth
 import { toPortDate } from '@/contract/rules/portTime';
 import type { Consent, ProcessorPayment, SetupRequest } from '@/server/adapters/paymentProcessor';
 import type { ServerContext } from '@/server/context';
-import { lockUser } from '@/server/db/locks';
 import { runTransaction } from '@/server/db/transaction';
 import { ApiError, createValidationError } from '@/server/http/ApiError';
+import { lockActiveUser } from '../accounts/queries';
 import { createRefusalError } from '../checkout/results';
 import { createProcessorId } from '../payments/processorIds';
 import { PROCESSOR_ERROR_REFUSAL } from '../payments/recordFailure';
@@ -65,7 +65,7 @@ export async function addMethod(
     consent,
   });
   return runTransaction(db, async (tx) => {
-    await lockUser(tx, userId);
+    await lockActiveUser(tx, userId);
     return insertSavedMethod(tx, {
       ...description,
       userId,

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { DAY_MS } from '@/contract/rules/portTime';
+import { toSearchText } from '@/contract/rules/searchText';
 import type { StaffActionKind } from '@/contract/staffActions';
 import {
   MAX_NOTICE_DAYS,
@@ -11,7 +12,6 @@ import type { StorageContext } from '@/server/context';
 import type { Queryable, Transaction } from '@/server/db/connection';
 import { isConstraintViolation } from '@/server/db/errors';
 import { getFirstRow } from '@/server/db/rows';
-import { toSearchText } from '@/server/db/searchText';
 import { runTransaction } from '@/server/db/transaction';
 import { createValidationError, requireFound } from '@/server/http/ApiError';
 import { recordStaffAction } from '../staff-actions/recordStaffAction';

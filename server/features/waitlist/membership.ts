@@ -4,9 +4,10 @@ import { getBookingCutoff, validateStay } from '@/contract/rules/stay';
 import { MAX_WAITLIST_ENTRIES, type WaitlistInput } from '@/contract/waitlist';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/connection';
-import { lockUser, lockZoneCatalog, lockZoneLedger } from '@/server/db/locks';
+import { lockZoneCatalog, lockZoneLedger } from '@/server/db/locks';
 import { getFirstRow } from '@/server/db/rows';
 import { ApiError, createValidationError } from '@/server/http/ApiError';
+import { lockActiveUser } from '../accounts/queries';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
 import type { CapacityScope } from '../capacity/scope';
 import { countFreeSpaces, loadZoneUsages } from '../capacity/usage';
@@ -74,7 +75,7 @@ export async function joinWaitlist(
   await expireDueEntries(context);
   return runCapacityTransaction(context, async (scope) => {
     const { tx, now } = scope;
-    await lockUser(tx, userId);
+    await lockActiveUser(tx, userId);
     await lockZoneCatalog(tx);
     const zone = input.zoneId ? await lockOpenZone(tx, input.zoneId) : undefined;
     const fieldErrors =

@@ -67,10 +67,6 @@ export const errors: Record<ApiErrorCode, Translation> = {
   },
 
   // Zones
-  zone_name_taken: {
-    en: 'Another zone already has this name.',
-    es: 'Ya hay otra zona con este nombre.',
-  },
   bookings_stranded: {
     en: 'This change would leave existing bookings without a space.',
     es: 'Este cambio dejaría sin espacio a reservas existentes.',

@@ -1,6 +1,6 @@
 import { max } from 'date-fns/max';
 import { and, inArray, lte } from 'drizzle-orm';
-import { toSearchText } from '@/server/db/searchText';
+import { toSearchText } from '@/contract/rules/searchText';
 import { vesselCalls, type VesselCallRow } from '@/server/features/vessels/tables';
 import { MAX_LIST_ROWS } from '../limits';
 import { RowError } from '../parsing/errors';

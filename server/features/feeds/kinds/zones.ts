@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { polygonSchema, type Polygon } from '@/contract/geometry';
+import { toSearchText } from '@/contract/rules/searchText';
 import { zoneInputSchema, type ZoneInput } from '@/contract/zones';
-import { toSearchText } from '@/server/db/searchText';
 import { createZone, updateZone } from '@/server/features/zones/editing';
 import { zones, type ZoneRow } from '@/server/features/zones/tables';
 import { ApiError } from '@/server/http/ApiError';

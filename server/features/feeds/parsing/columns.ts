@@ -1,4 +1,4 @@
-import { toSearchText } from '@/server/db/searchText';
+import { toSearchText } from '@/contract/rules/searchText';
 import { MAX_COLUMNS } from '../limits';
 import type { RowLocation } from '../report';
 import { createFileError, createLimitError, quoteValue } from './errors';

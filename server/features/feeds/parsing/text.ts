@@ -1,5 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
-import { toSearchText } from '@/server/db/searchText';
+import { toSearchText } from '@/contract/rules/searchText';
 import { RowError } from './errors';
 
 const MAX_CHOICES_LENGTH = 200;

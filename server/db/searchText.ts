@@ -1,1 +1,0 @@
-export { toSearchText } from '@/contract/rules/searchText';
