@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TerminalDetail } from '@/contract/terminals';
 import { useGetEditableTerminalQuery } from '@/src/api/terminals';
-import { QueryState, Screen, ScreenScroll } from '@/src/components/common';
+import { QueryScreen } from '@/src/components/common';
 
 interface TerminalLoaderProps {
   terminalId: string;
@@ -13,12 +13,9 @@ interface TerminalLoaderProps {
 /** Shows the loading or error state until a form has the terminal's current values. */
 export function TerminalLoader({ terminalId, title, children }: TerminalLoaderProps) {
   const query = useGetEditableTerminalQuery({ params: { id: terminalId } });
-  if (query.currentData) return children(query.currentData);
   return (
-    <Screen title={title}>
-      <ScreenScroll>
-        <QueryState query={query}>{() => null}</QueryState>
-      </ScreenScroll>
-    </Screen>
+    <QueryScreen title={title} query={query}>
+      {children}
+    </QueryScreen>
   );
 }
