@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { StaffBooking } from '@/contract/lot';
 import { AppText, Button, Card } from '@/src/components/common';
 import { useDevice } from '@/src/device/DeviceContext';
+import { formatPhone } from '@/src/features/fleet';
 import { useToast } from '@/src/providers/ToastProvider';
 
 /** A deleted account has no name, company or phone. */
@@ -25,7 +26,7 @@ export function CustomerCard({ user: { name, company, phone } }: Pick<StaffBooki
           {company ? <AppText color="secondary">{company}</AppText> : null}
           {phone ? (
             <AppText selectable color="secondary">
-              {phone}
+              {formatPhone(phone)}
             </AppText>
           ) : null}
         </View>
