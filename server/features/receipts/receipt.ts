@@ -84,6 +84,7 @@ export async function getReceipt(
     lines,
     subtotalCents: sumRows(lines, ({ subtotalCents }) => subtotalCents),
     taxCents: sumRows(lines, ({ taxCents }) => taxCents),
+    hasBooking: payment.outcome === 'completed',
     returnedAt: payment.returnedAt?.toISOString() ?? null,
     achAuthorization:
       payment.methodType === 'ach' ? buildAchAuthorization(settings, payment, user.language) : null,

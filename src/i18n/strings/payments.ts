@@ -150,6 +150,10 @@ export const payments = defineStrings({
     refundDue: { en: '{{amount}} to be refunded', es: '{{amount}} por reembolsar' },
   },
   receipt: {
+    noBooking: {
+      en: 'This charge went through after we stopped holding the space. Nothing was booked with it, so all of it is refunded.',
+      es: 'Este cargo se completó cuando el espacio ya no estaba apartado. No se reservó nada con él, así que se reembolsa completo.',
+    },
     openPdf: { en: 'Open PDF', es: 'Abrir PDF' },
     stays_one: { en: 'Stay', es: 'Estancia' },
     stays_other: { en: '{{count}} stays', es: '{{count}} estancias' },

@@ -47,6 +47,7 @@ export const RECEIPT: Receipt = {
   lines: [RECEIPT_LINE],
   subtotalCents: BOOKING.subtotalCents,
   taxCents: BOOKING.taxCents,
+  hasBooking: true,
   returnedAt: null,
   achAuthorization: null,
 };

@@ -25,6 +25,13 @@ test('a receipt shows a refund that waits for the debit', async () => {
   expect(screen.getByText('$10.00')).toBeOnTheScreen();
 });
 
+test('the receipt of a late charge explains it and links to no booking', async () => {
+  await renderReceipt({ status: 'refunded', hasBooking: false });
+
+  expect(await screen.findByText(/Nothing was booked/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'View booking' })).toBeNull();
+});
+
 test('a long receipt shows more lines on request', async () => {
   const lines = Array.from({ length: 8 }, (_, index) => ({
     ...RECEIPT_LINE,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { receiptEndpoints, type Receipt } from '@/contract/receipts';
 import { callEndpoint } from '@/src/api/client';
 import { useGetReceiptQuery } from '@/src/api/payments';
-import { Button, QueryState, Screen, ScreenScroll } from '@/src/components/common';
+import { Banner, Button, QueryState, Screen, ScreenScroll } from '@/src/components/common';
 import { useDevice } from '@/src/device/DeviceContext';
 import { useFormat } from '@/src/hooks/useFormat';
 import { usePort } from '@/src/hooks/usePort';
@@ -82,14 +82,17 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
         <QueryState query={query}>
           {(receipt) => (
             <>
+              {!receipt.hasBooking && <Banner message={t('payments.receipt.noBooking')} />}
               <ReceiptDetails receipt={receipt} />
-              <Button
-                variant="tinted"
-                label={t('payments.viewBooking')}
-                onPress={() =>
-                  navigation.navigate('BookingDetail', { bookingId: receipt.bookingId })
-                }
-              />
+              {receipt.hasBooking && (
+                <Button
+                  variant="tinted"
+                  label={t('payments.viewBooking')}
+                  onPress={() =>
+                    navigation.navigate('BookingDetail', { bookingId: receipt.bookingId })
+                  }
+                />
+              )}
             </>
           )}
         </QueryState>
