@@ -2,7 +2,7 @@ import { fleetEndpoints } from '@/contract/fleet';
 import { baseApi } from './baseApi';
 import { defineMutation, defineQuery } from './definitions';
 
-export const fleetApi = baseApi.injectEndpoints({
+const fleetApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getRoster: defineQuery(build, fleetEndpoints.getRoster, ['Fleet']),
     createRosterDriver: defineMutation(build, fleetEndpoints.createRosterDriver, ['Fleet']),

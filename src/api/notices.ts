@@ -2,7 +2,7 @@ import { noticeEndpoints } from '@/contract/notices';
 import { baseApi } from './baseApi';
 import { defineMutation, definePagedQuery, defineQuery } from './definitions';
 
-export const noticesApi = baseApi.injectEndpoints({
+const noticesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listNotices: definePagedQuery(build, noticeEndpoints.listNotices, ['Notices']),
     getInboxSummary: defineQuery(build, noticeEndpoints.getInboxSummary, ['Notices']),

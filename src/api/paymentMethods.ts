@@ -5,7 +5,7 @@ import { defineMutation, defineQuery } from './definitions';
 const { listPaymentMethods, setDefaultPaymentMethod, removePaymentMethod } = paymentMethodEndpoints;
 
 // Adding a method carries a card or bank number, so it goes through `callEndpoint`.
-export const paymentMethodsApi = baseApi.injectEndpoints({
+const paymentMethodsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPaymentMethods: defineQuery(build, listPaymentMethods, ['PaymentMethods']),
     setDefaultPaymentMethod: defineMutation(build, setDefaultPaymentMethod, ['PaymentMethods']),

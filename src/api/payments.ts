@@ -3,7 +3,7 @@ import { statementEndpoints } from '@/contract/statements';
 import { baseApi } from './baseApi';
 import { definePagedQuery, defineQuery } from './definitions';
 
-export const paymentsApi = baseApi.injectEndpoints({
+const paymentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPayments: definePagedQuery(build, receiptEndpoints.listPayments, ['Payments']),
     getReceipt: defineQuery(build, receiptEndpoints.getReceipt, ['Payments']),

@@ -2,7 +2,7 @@ import type { Language } from '@/contract/users';
 
 export type Translation = Record<Language, string>;
 
-export interface StringTree {
+interface StringTree {
   [key: string]: Translation | StringTree;
 }
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { Notice } from '@/contract/notices';
 import { useListNoticesInfiniteQuery, useMarkNoticesReadMutation } from '@/src/api/notices';
 import { Banner, EmptyState, PortTimeNote, QueryList, Screen } from '@/src/components/common';
+import { useFindParkingAction } from '@/src/hooks/useFindParkingAction';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useServerNow } from '@/src/hooks/useServerNow';
 import { useSettings } from '@/src/hooks/useSettings';
-import type { ScreenProps } from '@/src/navigation/routes';
 import { NoticeRow } from './NoticeRow';
 import { PushDeniedBanner } from './PushDeniedBanner';
 import { useOpenNotice } from './useOpenNotice';
@@ -47,8 +47,9 @@ function InboxHeader({ now }: { now: Date }) {
   );
 }
 
-export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+export function InboxScreen() {
   const { t } = useTranslation();
+  const findParkingAction = useFindParkingAction();
   const { language } = useSettings();
   const now = useServerNow();
   const openNotice = useOpenNotice();
@@ -74,10 +75,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
             icon="notifications-outline"
             title={t('notices.empty.title')}
             description={t('notices.empty.description')}
-            action={{
-              label: t('notices.empty.action'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Parking' }),
-            }}
+            action={findParkingAction}
           />
         }
       />

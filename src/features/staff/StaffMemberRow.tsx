@@ -30,7 +30,7 @@ export function StaffMemberRow({ member: { id, name, email }, isRemovable }: Sta
       message: isSelf
         ? t('staff.members.removeSelfMessage')
         : t('staff.members.removeMessage', { name }),
-      confirmLabel: t('staff.members.remove'),
+      confirmLabel: t('common.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -54,7 +54,7 @@ export function StaffMemberRow({ member: { id, name, email }, isRemovable }: Sta
       {isRemovable && (
         <Button
           variant="danger"
-          label={t('staff.members.remove')}
+          label={t('common.remove')}
           accessibilityLabel={t('staff.members.removeLabel', { name })}
           isDisabled={isOffline}
           isLoading={isLoading}

@@ -99,7 +99,7 @@ export function EntryCard({ entry, now }: { entry: WaitlistEntry; now: Date }) {
         <Button
           variant="tinted"
           className="pt-1"
-          label={t('payments.viewBooking')}
+          label={t('common.viewBooking')}
           onPress={() => navigation.navigate('BookingDetail', { bookingId })}
         />
       )}

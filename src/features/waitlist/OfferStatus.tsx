@@ -17,7 +17,7 @@ export function OfferStatus({ offer }: { offer: Offer }) {
           tone="success"
           message={t('waitlist.offer.claimed')}
           action={{
-            label: t('payments.viewBooking'),
+            label: t('common.viewBooking'),
             onPress: () => navigation.navigate('BookingDetail', { bookingId: offer.bookingId }),
           }}
         />

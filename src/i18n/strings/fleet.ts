@@ -11,7 +11,6 @@ export const fleet = defineStrings({
       en: 'Existing bookings stay as they are.',
       es: 'Las reservas existentes no cambian.',
     },
-    confirm: { en: 'Remove', es: 'Quitar' },
     done: { en: '{{name}} removed', es: 'Se quitó: {{name}}' },
   },
   trucks: {
@@ -45,7 +44,6 @@ export const fleet = defineStrings({
     phone: { en: 'Phone (optional)', es: 'Teléfono (opcional)' },
     noPhone: { en: 'No phone', es: 'Sin teléfono' },
     call: { en: 'Call {{name}}', es: 'Llamar a {{name}}' },
-    cannotCall: { en: "This device can't make calls.", es: 'Este dispositivo no puede llamar.' },
   },
   picker: {
     count: { en: '{{count}} of up to {{max}}', es: '{{count}} de hasta {{max}}' },

@@ -9,7 +9,6 @@ export const notices = defineStrings({
       en: 'Waitlist offers, booking updates and reminders will show here.',
       es: 'Aquí verás ofertas de la lista de espera, novedades de tus reservas y recordatorios.',
     },
-    action: { en: 'Find parking', es: 'Buscar estacionamiento' },
   },
   pushDenied: {
     title: { en: 'Notifications are off', es: 'Las notificaciones están desactivadas' },

@@ -1,7 +1,6 @@
 import { defineStrings } from '../defineStrings';
 
 export const payments = defineStrings({
-  viewBooking: { en: 'View booking', es: 'Ver reserva' },
   picker: {
     title: { en: 'Payment method', es: 'Método de pago' },
     newCard: { en: 'New card', es: 'Tarjeta nueva' },
@@ -109,7 +108,6 @@ export const payments = defineStrings({
       en: '{{name}} is now your default',
       es: '{{name}} es ahora tu método principal',
     },
-    remove: { en: 'Remove', es: 'Quitar' },
     removeTitle: { en: 'Remove {{name}}?', es: '¿Quitar {{name}}?' },
     removeMessage: {
       en: 'Refunds of earlier payments still go back to it.',
@@ -145,7 +143,6 @@ export const payments = defineStrings({
       en: 'Receipts for your parking will be here.',
       es: 'Aquí verás los recibos de tus reservas.',
     },
-    findParking: { en: 'Find parking', es: 'Buscar estacionamiento' },
     refunded: { en: '{{amount}} refunded', es: '{{amount}} reembolsados' },
     refundDue: { en: '{{amount}} to be refunded', es: '{{amount}} por reembolsar' },
   },

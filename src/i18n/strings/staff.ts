@@ -31,7 +31,6 @@ export const staff = defineStrings({
       en: 'You will be signed out and lose the staff tools. Only another staff member can appoint you again.',
       es: 'Se cerrará tu sesión y perderás las herramientas del personal. Solo otro miembro podrá volver a nombrarte.',
     },
-    remove: { en: 'Remove', es: 'Quitar' },
     removed: { en: '{{name}} is no longer staff', es: '{{name}} ya no es parte del personal' },
   },
   log: {

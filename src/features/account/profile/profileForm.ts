@@ -2,6 +2,7 @@ import { contactSchema } from '@/contract/auth';
 import { equipmentSchema } from '@/contract/primitives';
 import type { User } from '@/contract/users';
 import { allowBlank } from '@/src/features/auth';
+import { formatPhone } from '@/src/i18n/formatPhone';
 
 /** An operator can create staff without a phone or company, and those may stay blank. */
 export function createProfileFormSchema(user: User) {
@@ -22,7 +23,7 @@ export function toProfileFormValues({
 }: User) {
   return {
     name,
-    phone,
+    phone: formatPhone(phone),
     company,
     defaultPlate: defaultPlate ?? '',
     defaultEquipment: defaultEquipment ?? '',

@@ -7,7 +7,7 @@ import {
 } from '@/src/api/fleet';
 import { FormTextField, Sheet, SubmitButton } from '@/src/components/common';
 import { useZodForm } from '@/src/hooks/useZodForm';
-import { formatPhone } from '../formatPhone';
+import { formatPhone } from '@/src/i18n/formatPhone';
 import { RemoveButton } from './RemoveButton';
 
 interface DriverSheetProps {

@@ -23,7 +23,7 @@ export function RemoveButton({ name, onRemove }: RemoveButtonProps) {
     const isConfirmed = await showConfirm({
       title: t('fleet.remove.title', { name }),
       message: t('fleet.remove.message'),
-      confirmLabel: t('fleet.remove.confirm'),
+      confirmLabel: t('common.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

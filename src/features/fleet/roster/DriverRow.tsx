@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RosterDriver } from '@/contract/fleet';
 import { IconButton, MenuRow } from '@/src/components/common';
-import { useDevice } from '@/src/device/DeviceContext';
-import { useToast } from '@/src/providers/ToastProvider';
-import { formatPhone } from '../formatPhone';
+import { usePhoneCall } from '@/src/hooks/usePhoneCall';
+import { formatPhone } from '@/src/i18n/formatPhone';
 
 export function DriverRow({
   driver: { name, phone },
@@ -14,8 +13,7 @@ export function DriverRow({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
-  const { openUrl } = useDevice();
-  const { showToast } = useToast();
+  const callPhone = usePhoneCall();
   return (
     <View className="flex-row items-center pl-4">
       <View className={`rounded-full ${phone ? 'bg-primary-tint' : 'bg-muted'}`}>
@@ -24,9 +22,7 @@ export function DriverRow({
           color="primary"
           label={t('fleet.drivers.call', { name })}
           isDisabled={!phone}
-          onPress={() =>
-            openUrl(`tel:${phone}`).catch(() => showToast(t('fleet.drivers.cannotCall'), 'danger'))
-          }
+          onPress={() => phone && callPhone(phone)}
         />
       </View>
       <View className="flex-1">

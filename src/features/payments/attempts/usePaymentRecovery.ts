@@ -65,7 +65,7 @@ export function usePaymentRecovery(): void {
         orderNo,
         amount: formatCents(amountCents),
       }),
-      confirmLabel: t('payments.viewBooking'),
+      confirmLabel: t('common.viewBooking'),
       cancelLabel: t('common.close'),
     });
     if (shouldOpenBooking) navigation.navigate('BookingDetail', { bookingId });

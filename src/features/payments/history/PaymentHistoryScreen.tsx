@@ -10,6 +10,7 @@ import {
   QueryList,
   Screen,
 } from '@/src/components/common';
+import { useFindParkingAction } from '@/src/hooks/useFindParkingAction';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
@@ -51,6 +52,7 @@ function PaymentCard({ payment, onPress }: { payment: PaymentHistoryItem; onPres
 
 export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory'>) {
   const { t } = useTranslation();
+  const findParkingAction = useFindParkingAction();
   const query = useListPaymentsInfiniteQuery();
   return (
     <Screen title={t('payments.history.title')} fetchedAt={query.fulfilledTimeStamp}>
@@ -69,10 +71,7 @@ export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory
             icon="receipt-outline"
             title={t('payments.history.empty')}
             description={t('payments.history.emptyHint')}
-            action={{
-              label: t('payments.history.findParking'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Parking' }),
-            }}
+            action={findParkingAction}
           />
         }
       />

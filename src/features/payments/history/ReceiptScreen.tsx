@@ -87,7 +87,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
               {receipt.hasBooking && (
                 <Button
                   variant="tinted"
-                  label={t('payments.viewBooking')}
+                  label={t('common.viewBooking')}
                   onPress={() =>
                     navigation.navigate('BookingDetail', { bookingId: receipt.bookingId })
                   }

@@ -60,7 +60,7 @@ export function MethodCard({ method }: { method: PaymentMethod }) {
         </View>
         <IconButton
           icon="trash-outline"
-          label={`${t('payments.methods.remove')}: ${name}`}
+          label={`${t('common.remove')}: ${name}`}
           color="secondary"
           isDisabled={isOffline || isRemoving}
           onPress={removeMethod}

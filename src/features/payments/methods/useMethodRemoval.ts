@@ -46,7 +46,7 @@ export function useMethodRemoval(method: PaymentMethod) {
     const isConfirmed = await showConfirm({
       title: t('payments.methods.removeTitle', { name }),
       message: t('payments.methods.removeMessage'),
-      confirmLabel: t('payments.methods.remove'),
+      confirmLabel: t('common.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormCheckbox, FormChoiceChips, FormTextField } from '@/src/components/common';
 import { AchAuthorization, type AchAuthorizationProps } from './AchAuthorization';
-import { keepDigits } from './cardText';
+import { extractDigits } from './cardText';
 import type { NewMethodForms } from './useNewMethodForms';
 
 const ACCOUNT_TYPES = ['checking', 'savings'] as const;
@@ -24,7 +24,7 @@ export function BankFields({ form: { control } }: BankFormProps) {
         hint={t('payments.bank.routingHint')}
         kind="integer"
         autoComplete="off"
-        formatText={keepDigits}
+        formatText={extractDigits}
       />
       <FormTextField
         control={control}
@@ -32,7 +32,7 @@ export function BankFields({ form: { control } }: BankFormProps) {
         label={t('payments.bank.accountNumber')}
         kind="integer"
         autoComplete="off"
-        formatText={keepDigits}
+        formatText={extractDigits}
       />
       <FormTextField
         control={control}

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, FormTextField } from '@/src/components/common';
-import { formatCardNumber, formatExpiry, keepDigits } from './cardText';
+import { formatCardNumber, formatExpiry, extractDigits } from './cardText';
 import type { NewMethodForms } from './useNewMethodForms';
 
 const COMMON_CARD_DIGITS = 16;
@@ -12,7 +12,7 @@ const COMMON_CARD_DIGITS = 16;
 export function CardFields({ form }: { form: NewMethodForms['cardForm'] }) {
   const { t } = useTranslation();
   const { control, trigger, clearErrors } = form;
-  const digits = keepDigits(useWatch({ control, name: 'number' }));
+  const digits = extractDigits(useWatch({ control, name: 'number' }));
   const brand = cardValidator.number(digits).card;
   const fullLength = Math.min(COMMON_CARD_DIGITS, brand?.lengths.at(-1) ?? COMMON_CARD_DIGITS);
 
@@ -57,7 +57,7 @@ export function CardFields({ form }: { form: NewMethodForms['cardForm'] }) {
           kind="integer"
           autoComplete="cc-csc"
           maxLength={4}
-          formatText={keepDigits}
+          formatText={extractDigits}
           className="flex-1"
         />
       </View>

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TerminalDetail } from '@/contract/terminals';
-import { useCreateTerminalMutation, useUpdateTerminalMutation } from '@/src/api/terminals';
+import {
+  useCreateTerminalMutation,
+  useGetEditableTerminalQuery,
+  useUpdateTerminalMutation,
+} from '@/src/api/terminals';
 import {
   AppText,
   FormScroll,
   FormTextField,
   PortTimeNote,
+  QueryScreen,
   Screen,
   Section,
   SubmitButton,
@@ -19,7 +25,6 @@ import { useToast } from '@/src/providers/ToastProvider';
 import { PositionField } from './PositionField';
 import { ShiftFields } from './ShiftFields';
 import { terminalFormSchema, toFormValues } from './terminalForm';
-import { TerminalLoader } from './TerminalLoader';
 
 function TerminalEditor({ title, terminal }: { title: string; terminal?: TerminalDetail }) {
   const { t } = useTranslation();
@@ -91,12 +96,15 @@ function TerminalEditor({ title, terminal }: { title: string; terminal?: Termina
 export function TerminalEditorScreen({ route }: ScreenProps<'TerminalEditor'>) {
   const { t } = useTranslation();
   const terminalId = route.params?.terminalId;
+  const query = useGetEditableTerminalQuery(
+    terminalId ? { params: { id: terminalId } } : skipToken,
+  );
   if (!terminalId) return <TerminalEditor title={t('staffTerminals.editor.newTitle')} />;
 
   const title = t('staffTerminals.editor.editTitle');
   return (
-    <TerminalLoader terminalId={terminalId} title={title}>
+    <QueryScreen query={query} title={title}>
       {(terminal) => <TerminalEditor title={title} terminal={terminal} />}
-    </TerminalLoader>
+    </QueryScreen>
   );
 }

@@ -19,7 +19,11 @@ import {
   TERMINAL_STATUSES,
   type Terminal,
 } from '@/contract/terminals';
-import { useClearTerminalNoticeMutation, usePostTerminalNoticeMutation } from '@/src/api/terminals';
+import {
+  useClearTerminalNoticeMutation,
+  useGetEditableTerminalQuery,
+  usePostTerminalNoticeMutation,
+} from '@/src/api/terminals';
 import {
   Button,
   ChoiceChips,
@@ -28,6 +32,7 @@ import {
   FormTextField,
   FormTimeField,
   PortTimeNote,
+  QueryScreen,
   Screen,
   SubmitButton,
 } from '@/src/components/common';
@@ -39,7 +44,6 @@ import { useZodForm } from '@/src/hooks/useZodForm';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useToast } from '@/src/providers/ToastProvider';
 import { TerminalHeading } from '../TerminalHeading';
-import { TerminalLoader } from './TerminalLoader';
 
 const DEFAULT_DURATION_MS = 4 * HOUR_MS;
 
@@ -158,9 +162,10 @@ function NoticeEditor({ terminal }: { terminal: Terminal }) {
 
 export function TerminalNoticeScreen({ route }: ScreenProps<'TerminalNotice'>) {
   const { t } = useTranslation();
+  const query = useGetEditableTerminalQuery({ params: { id: route.params.terminalId } });
   return (
-    <TerminalLoader terminalId={route.params.terminalId} title={t('staffTerminals.notice.title')}>
+    <QueryScreen query={query} title={t('staffTerminals.notice.title')}>
       {(terminal) => <NoticeEditor terminal={terminal} />}
-    </TerminalLoader>
+    </QueryScreen>
   );
 }
