@@ -1,6 +1,6 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { vars } from 'nativewind';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { PALETTES, toCssName, type ColorScheme } from './colors';
 import { RADII } from './layout';
 import { FONTS } from './typography';
@@ -9,14 +9,15 @@ import { FONTS } from './typography';
 const PAPER_ROUNDNESS_FACTOR = 5;
 
 function createPaperTheme(scheme: ColorScheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = PALETTES[scheme];
   return {
-    ...baseTheme,
+    // Paper's Babel plugin cannot rewrite an import of MD3DarkTheme, and would bundle all of Paper.
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     roundness: RADII.control / PAPER_ROUNDNESS_FACTOR,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       secondaryContainer: colors.primaryTint,
