@@ -2,6 +2,11 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { startListening } from '@/server/http/listen';
 import { OperatorError } from '@/server/OperatorError';
 
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+/** Lets the Expo CLI run without a network or an Expo account. */
+export const EXPO_ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 /** Expo would prompt for another port, or exit without saying what to do. */
 export async function assertAppPortFree(port: number): Promise<void> {
   const listener = await startListening(() => undefined, port).catch(() => {
@@ -22,15 +27,13 @@ export function startExpoServer(
   const webEnvironment = { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
   return spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', ...targetArguments, '--port', String(port)],
+    [EXPO_CLI_PATH, 'start', ...targetArguments, '--port', String(port)],
     {
       stdio: [target === 'web' ? 'ignore' : 'inherit', 'inherit', 'inherit'],
       env: {
-        ...process.env,
+        ...EXPO_ENVIRONMENT,
         ...(target === 'web' && webEnvironment),
         EXPO_PUBLIC_API_URL: apiUrl,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
       },
     },
   );
