@@ -3,25 +3,34 @@ import type { Transaction } from './connection';
 // Lock order: user, zone catalog, table rows, then ledgers by ascending zone id.
 const LOCK_NAMESPACES = { user: 1, zoneCatalog: 2, zoneLedger: 3 };
 
-async function acquireLock(tx: Transaction, namespace: number, key: string): Promise<void> {
+/** The SQL expression that takes a lock on the text `keySql` until the transaction ends. */
+export function buildLockSql(namespace: keyof typeof LOCK_NAMESPACES, keySql: string): string {
+  return `pg_advisory_xact_lock(${LOCK_NAMESPACES[namespace]}, hashtext(${keySql}))`;
+}
+
+async function acquireLock(
+  tx: Transaction,
+  namespace: keyof typeof LOCK_NAMESPACES,
+  key: string,
+): Promise<void> {
   await tx.$client.query({
-    name: 'acquire_lock',
-    text: 'select pg_advisory_xact_lock($1, hashtext($2))',
-    values: [namespace, key],
+    name: `lock_${namespace}`,
+    text: `select ${buildLockSql(namespace, '$1')}`,
+    values: [key],
   });
 }
 
 /** Serializes changes to one user's bookings, payments, methods and waitlist entries. */
 export function lockUser(tx: Transaction, userId: string): Promise<void> {
-  return acquireLock(tx, LOCK_NAMESPACES.user, userId);
+  return acquireLock(tx, 'user', userId);
 }
 
 /** Keeps a waitlist entry from being added while a zone that could serve it is created or edited. */
 export function lockZoneCatalog(tx: Transaction): Promise<void> {
-  return acquireLock(tx, LOCK_NAMESPACES.zoneCatalog, '');
+  return acquireLock(tx, 'zoneCatalog', '');
 }
 
 /** Serializes changes to one zone's capacity, offers and space numbers. */
 export function lockZoneLedger(tx: Transaction, zoneId: string): Promise<void> {
-  return acquireLock(tx, LOCK_NAMESPACES.zoneLedger, zoneId);
+  return acquireLock(tx, 'zoneLedger', zoneId);
 }

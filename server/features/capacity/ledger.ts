@@ -2,6 +2,7 @@ import { and, eq, gte, sql } from 'drizzle-orm';
 import { DAY_MS } from '@/contract/rules/portTime';
 import type { Queryable, Transaction } from '@/server/db/connection';
 import { isConstraintViolation } from '@/server/db/errors';
+import { buildLockSql } from '@/server/db/locks';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { ApiError } from '@/server/http/ApiError';
 import type { ZoneRow } from '../zones/tables';
@@ -40,10 +41,12 @@ export function readLedgerDays(
   return selectLedgerDays(db).execute(query);
 }
 
+// The conflict clause reads each row's latest version, so the lock can share this statement.
 const ADD_DELTAS_SQL = `
   insert into capacity_days as ledger (day, zone_id, counts, peak, spaces)
   select delta.day, zones.id, delta.counts, delta.peak, zones.total_spaces
-  from zones, json_to_recordset($2) as delta(day int, counts int[], peak int)
+  from ${buildLockSql('zoneLedger', '$1::uuid::text')},
+    zones, json_to_recordset($2) as delta(day int, counts int[], peak int)
   where zones.id = $1
   on conflict (day, zone_id) do update set (counts, peak) = (
     select array_agg(used + added order by index), max(used + added)
@@ -52,7 +55,7 @@ const ADD_DELTAS_SQL = `
   returning spaces > (select total_spaces from zones where id = $1) as "hasLooseBound"`;
 
 /**
- * Adds `deltasByDay` to a zone's counts in one statement. The caller holds the ledger lock.
+ * Takes the zone's ledger lock and adds `deltasByDay` to its counts, in one statement.
  * `hasLooseBound` is true when the CHECK of some day allows more than the zone's size.
  */
 export async function addLedgerDeltas(
