@@ -9,6 +9,9 @@ import { createErrorHandler } from './http/errorHandler';
 import { createAddressRateLimiter } from './http/rateLimits';
 import { allRoutes } from './routes';
 
+// Compressing a body this small costs more time than it saves.
+const SINGLE_PACKET_BYTES = 1400;
+
 export function createServer(context: ServerContext, routes = allRoutes): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY_HOPS);
@@ -18,7 +21,7 @@ export function createServer(context: ServerContext, routes = allRoutes): Expres
     next();
   });
   app.use(createAddressRateLimiter(context.settings.REQUESTS_PER_MINUTE));
-  app.use(compression());
+  app.use(compression({ threshold: SINGLE_PACKET_BYTES }));
   app.use('/api', createApiRouter(context, routes));
   app.use(() => {
     throw new ApiError('not_found', 'Route not found');

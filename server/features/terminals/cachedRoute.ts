@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import type { Endpoint, EndpointResponse } from '@/contract/endpoint';
 import type { ServerContext } from '@/server/context';
@@ -8,8 +9,8 @@ import type { Route, RouteRequest } from '@/server/http/route';
 interface CacheableResource<Body> {
   /** Identifies the resource. The cache holds one entry for each key. */
   key: string;
-  /** Must differ whenever `load` could give a different result. */
-  version: string;
+  /** The version must differ whenever `load` could give a different result. */
+  readVersion: () => Promise<string>;
   load: () => Promise<Body>;
 }
 
@@ -30,11 +31,13 @@ export function defineCachedRoute<E extends Endpoint>(
   getResource: (
     context: ServerContext,
     request: RouteRequest<E>,
-  ) => Promise<CacheableResource<EndpointResponse<E>>>,
+  ) => CacheableResource<EndpointResponse<E>>,
 ): Route {
   const entries = new Map<string, { version: string; body: Promise<EncodedBody> }>();
+  const scheduledReads = new Map<string, Promise<EncodedBody>>();
 
-  function getEncodedBody({ key, version, load }: CacheableResource<unknown>) {
+  async function readEncodedBody({ key, readVersion, load }: CacheableResource<unknown>) {
+    const version = await readVersion();
     const entry = entries.get(key);
     if (entry?.version === version) return entry.body;
     // Caching the promise makes concurrent requests share one load.
@@ -44,9 +47,21 @@ export function defineCachedRoute<E extends Endpoint>(
     return body;
   }
 
+  /** Requests of one event loop turn share a read. It starts after all of them, so none is stale. */
+  function scheduleRead(resource: CacheableResource<unknown>): Promise<EncodedBody> {
+    const read =
+      scheduledReads.get(resource.key) ??
+      waitForNextTurn().then(() => {
+        scheduledReads.delete(resource.key);
+        return readEncodedBody(resource);
+      });
+    scheduledReads.set(resource.key, read);
+    return read;
+  }
+
   async function handleRequest(context: ServerContext, request: RouteRequest<E>) {
     const { httpRequest, httpResponse } = request;
-    const { identity, gzip, digest } = await getEncodedBody(await getResource(context, request));
+    const { identity, gzip, digest } = await scheduleRead(getResource(context, request));
     const acceptsGzip = httpRequest.acceptsEncodings('gzip') !== false;
     httpResponse.setHeader('content-type', 'application/json; charset=utf-8');
     httpResponse.vary('accept-encoding');

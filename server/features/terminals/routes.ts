@@ -6,19 +6,19 @@ import { getTerminalDetail, listTerminals } from './queries';
 import { getDetailVersion, getListVersion } from './versions';
 
 export const terminalRoutes = [
-  defineCachedRoute(terminalEndpoints.listTerminals, async (context) => {
+  defineCachedRoute(terminalEndpoints.listTerminals, (context) => {
     const now = context.clock.now();
     return {
       key: 'all',
-      version: await getListVersion(context.db, now),
+      readVersion: () => getListVersion(context.db, now),
       load: async () => ({ items: await listTerminals(context, now) }),
     };
   }),
-  defineCachedRoute(terminalEndpoints.getTerminal, async (context, { params }) => {
+  defineCachedRoute(terminalEndpoints.getTerminal, (context, { params }) => {
     const now = context.clock.now();
     return {
       key: params.id,
-      version: await getDetailVersion(context.db, params.id, now),
+      readVersion: () => getDetailVersion(context.db, params.id, now),
       load: () => getTerminalDetail(context, params.id, now),
     };
   }),
