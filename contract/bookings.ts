@@ -114,7 +114,10 @@ export const bookingDetailSchema = bookingSchema.extend({
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
 
-/** `requests` holds pending, rejected and expired requests; `past`, completed and cancelled stays. */
+/**
+ * `requests` holds pending, rejected and expired requests; `past`, completed and cancelled stays.
+ * A truck that is still checked in is always in `active`.
+ */
 export const BOOKING_TABS = ['active', 'upcoming', 'past', 'requests'] as const;
 export type BookingTab = (typeof BOOKING_TABS)[number];
 

@@ -409,7 +409,8 @@ CREATE INDEX "one_time_codes_expiry" ON "one_time_codes" USING btree ("expires_a
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_staff" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';--> statement-breakpoint
-CREATE INDEX "bookings_user_start" ON "bookings" USING btree ("user_id","start","id");--> statement-breakpoint
+CREATE INDEX "bookings_user_start" ON "bookings" USING btree ("user_id","start","id","status","plate","order_no","search_text");--> statement-breakpoint
+CREATE INDEX "bookings_user_past" ON "bookings" USING btree ("user_id","start","id") WHERE "bookings"."status" in ('completed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "bookings_user_status" ON "bookings" USING btree ("user_id","status","start","id");--> statement-breakpoint
 CREATE INDEX "bookings_order" ON "bookings" USING btree ("order_no");--> statement-breakpoint
 CREATE INDEX "bookings_plate" ON "bookings" USING btree ("plate","end");--> statement-breakpoint

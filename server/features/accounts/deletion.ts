@@ -41,17 +41,24 @@ export async function findDeletionBlockers(
     .from(bookings)
     .where(and(isOwnBooking, gt(bookings.owedCents, 0)));
   const staff = await db.select({ id: users.id }).from(users).where(isStaffUser).limit(2);
+  // Two counts, because each can use an index and their union cannot.
+  const bookedCount = await db.$count(
+    bookings,
+    and(isOwnBooking, inArray(bookings.status, ['confirmed', 'active'])),
+  );
+  const overstayCount = await db.$count(
+    bookings,
+    and(isOwnBooking, inArray(bookings.status, ['completed', 'cancelled']), isOnSite),
+  );
   return {
-    liveBookingCount: await db.$count(
-      bookings,
-      and(isOwnBooking, or(inArray(bookings.status, ['confirmed', 'active']), isOnSite)),
-    ),
+    liveBookingCount: bookedCount + overstayCount,
     pendingRequestCount: getFirstRow(requests).orderCount,
     owedCents: Number(getFirstRow(debts).totalCents),
     unsettledPaymentCount: await db.$count(
       payments,
       and(
         eq(payments.userId, userId),
+        isNotNull(payments.nextCheckAt),
         or(isNotNull(payments.operation), inArray(payments.status, ['pending', 'processing'])),
       ),
     ),

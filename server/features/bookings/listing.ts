@@ -1,18 +1,21 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { Booking, BookingStatus, BookingTab } from '@/contract/bookings';
+import { and, eq, inArray, like, not, or, sql, type SQL } from 'drizzle-orm';
+import type { Booking, BookingTab } from '@/contract/bookings';
 import type { Page, PageQuery } from '@/contract/primitives';
 import { toSearchText } from '@/contract/rules/searchText';
 import type { Queryable } from '@/server/db/connection';
-import { paginateByTime } from '@/server/db/pagination';
+import { paginateByTime, type Pagination } from '@/server/db/pagination';
 import { selectBookings } from './queries';
-import { bookings, isVisibleBooking, type BookingRow } from './tables';
+import { bookings, isOnSite, isVisibleBooking, type BookingRow } from './tables';
 import { toBooking } from './views';
 
-const TAB_STATUSES: Record<BookingTab, BookingStatus[]> = {
-  active: ['active'],
-  upcoming: ['confirmed'],
-  past: ['completed', 'cancelled'],
-  requests: ['pending_approval', 'rejected', 'expired'],
+const hasEnded = inArray(bookings.status, ['completed', 'cancelled']);
+
+// An overstaying truck stays under Active until it checks out, so that its driver sees the warning.
+const TAB_CONDITIONS: Record<BookingTab, SQL | undefined> = {
+  active: or(eq(bookings.status, 'active'), and(hasEnded, isOnSite)),
+  upcoming: eq(bookings.status, 'confirmed'),
+  past: and(hasEnded, not(isOnSite)),
+  requests: inArray(bookings.status, ['pending_approval', 'rejected', 'expired']),
 };
 
 export function paginateBookings(
@@ -28,11 +31,31 @@ export function paginateBookings(
   });
 }
 
-function matchesSearch(search: string): SQL {
+/** Matches one page of `where`. The subquery reads only an index, so no skipped row is fetched. */
+export function isOnPage(
+  db: Queryable,
+  where: SQL | undefined,
+  pagination: Pagination<BookingRow>,
+): SQL {
+  const pageIds = db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(where, pagination.where))
+    .orderBy(...pagination.orderBy)
+    .limit(pagination.limit);
+  return inArray(bookings.id, pageIds);
+}
+
+/** `toSearchText` removes the LIKE wildcards along with all other punctuation. */
+function matchesSearch(search: string): SQL | undefined {
   const searchText = toSearchText(search);
   if (searchText === '') return sql`false`;
-  const codes = sql`lower(${bookings.plate} || ' ' || replace(${bookings.orderNo}, '-', ''))`;
-  return sql`strpos(${codes} || ' ' || ${bookings.searchText}, ${searchText}) > 0`;
+  const code = searchText.toUpperCase();
+  return or(
+    like(bookings.plate, `%${code}%`),
+    like(bookings.orderNo, `%${code.replace(/^DS/, 'DS-')}%`),
+    like(bookings.searchText, `%${searchText}%`),
+  );
 }
 
 /** Active and upcoming stays come soonest first; other lists come latest first. */
@@ -47,16 +70,13 @@ export async function listOwnBookings(
     'start',
     tab === 'active' || tab === 'upcoming' ? 'asc' : 'desc',
   );
+  const where = and(
+    eq(bookings.userId, userId),
+    tab ? TAB_CONDITIONS[tab] : isVisibleBooking,
+    search ? matchesSearch(search) : undefined,
+  );
   const rows = await selectBookings(db)
-    .where(
-      and(
-        eq(bookings.userId, userId),
-        tab ? inArray(bookings.status, TAB_STATUSES[tab]) : isVisibleBooking,
-        search ? matchesSearch(search) : undefined,
-        pagination.where,
-      ),
-    )
-    .orderBy(...pagination.orderBy)
-    .limit(pagination.limit);
+    .where(isOnPage(db, where, pagination))
+    .orderBy(...pagination.orderBy);
   return pagination.toPage(rows, toBooking);
 }

@@ -1,10 +1,10 @@
-import { and, eq, gt, isNotNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { lockZoneLedger } from '@/server/db/locks';
 import { sumRows } from '@/server/db/rows';
 import type { CapacityScope } from '../capacity/scope';
 import { lockZone } from '../zones/queries';
 import { zoneClosures } from '../zones/tables';
-import { bookings, isOnSite } from './tables';
+import { bookings, holdsSpaceNumber } from './tables';
 
 /**
  * Locks the zone and lists its free space numbers in ascending order. An overstaying truck keeps
@@ -19,13 +19,7 @@ export async function lockFreeSpaceNumbers(
   const occupants = await tx
     .select({ spaceNo: bookings.spaceNo })
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.zoneId, zoneId),
-        isNotNull(bookings.spaceNo),
-        or(eq(bookings.status, 'active'), isOnSite),
-      ),
-    );
+    .where(and(eq(bookings.zoneId, zoneId), holdsSpaceNumber));
   const closures = await tx
     .select({ spaces: zoneClosures.spaces })
     .from(zoneClosures)

@@ -75,7 +75,19 @@ export const bookings = pgTable(
   (table) => {
     const isOnSite = sql`${table.checkedInAt} is not null and ${table.checkedOutAt} is null`;
     return [
-      index('bookings_user_start').on(table.userId, table.start, table.id),
+      // The trailing columns let a search run as an index-only scan.
+      index('bookings_user_start').on(
+        table.userId,
+        table.start,
+        table.id,
+        table.status,
+        table.plate,
+        table.orderNo,
+        table.searchText,
+      ),
+      index('bookings_user_past')
+        .on(table.userId, table.start, table.id)
+        .where(sql`${table.status} in ('completed', 'cancelled')`),
       index('bookings_user_status').on(table.userId, table.status, table.start, table.id),
       index('bookings_order').on(table.orderNo),
       index('bookings_plate').on(table.plate, table.end),
@@ -110,6 +122,7 @@ export type NewBooking = typeof bookings.$inferInsert;
 export const isLiveBooking = sql`(${bookings.status} in ('held', 'pending_approval') or ${bookings.status} in ('confirmed', 'active'))`;
 export const isVisibleBooking = sql`${bookings.status} not in ('held', 'released', 'merged')`;
 export const isOnSite = sql`(${bookings.checkedInAt} is not null and ${bookings.checkedOutAt} is null)`;
+export const holdsSpaceNumber = sql`(${bookings.spaceNo} is not null and (${bookings.status} = 'active' or ${isOnSite}))`;
 
 export const bookingEvents = pgTable(
   'booking_events',

@@ -74,6 +74,15 @@ async function lockClaimableOffer(
   return entry;
 }
 
+// Normalization can expand a character many times over, and an index entry holds about 2,700 bytes.
+const MAX_SEARCH_PART_LENGTH = 300;
+
+function buildSearchText({ driverName, reference }: Truck): string {
+  return [driverName, reference]
+    .map((text) => toSearchText(text ?? '').slice(0, MAX_SEARCH_PART_LENGTH))
+    .join(' ');
+}
+
 function buildDraft(
   { settings, clock }: ServerContext,
   zone: ZoneRow,
@@ -95,7 +104,7 @@ function buildDraft(
     recurrence: input.recurrence,
     waitlistEntryId: input.waitlistEntryId,
     cancelDeadline: getCancelDeadline(stay.start, zone.cancelWindowHours),
-    searchText: `${toSearchText(truck.driverName ?? '')} ${toSearchText(truck.reference ?? '')}`,
+    searchText: buildSearchText(truck),
     needsStartReminder: stay.start.getTime() - clock.now().getTime() > START_REMINDER_LEAD_MS,
   };
 }

@@ -5,7 +5,7 @@ import type { Page, PageQuery } from '@/contract/primitives';
 import type { StorageContext } from '@/server/context';
 import type { Pagination } from '@/server/db/pagination';
 import { getFirstRow } from '@/server/db/rows';
-import { paginateBookings } from '../bookings/listing';
+import { isOnPage, paginateBookings } from '../bookings/listing';
 import { bookings, isOnSite, type BookingRow } from '../bookings/tables';
 import { isOverstayingAt } from '../capacity/overstays';
 import { selectStaffBookings, toGateBooking } from './staffBookings';
@@ -30,9 +30,8 @@ async function listMatchingBookings(
   where: SQL | undefined,
 ): Promise<Page<GateBooking>> {
   const rows = await selectStaffBookings(db)
-    .where(and(where, pagination.where))
-    .orderBy(...pagination.orderBy)
-    .limit(pagination.limit);
+    .where(isOnPage(db, where, pagination))
+    .orderBy(...pagination.orderBy);
   return pagination.toPage(rows, (row) => toGateBooking(row, clock.now()));
 }
 

@@ -13,7 +13,12 @@ import { getPeakUse, loadDetailedUsage } from '../capacity/usage';
 import { recordStaffAction } from '../staff-actions/recordStaffAction';
 import { expireMismatchedEntries } from '../waitlist/expiry';
 import { findZoneMismatch } from './eligibility';
-import { createStrandedError, isOverCapacity, listBookingsInZone } from './stranding';
+import {
+  createStrandedError,
+  isOverCapacity,
+  listBookingsInZone,
+  listNumberedBookings,
+} from './stranding';
 import { zones, type ZoneRow } from './tables';
 
 // Past the last occurrence of a weekly series that starts as far ahead as is allowed.
@@ -46,10 +51,9 @@ export function createZone(
   });
 }
 
-function removesCapacity(previous: ZoneRow, zone: ZoneRow): boolean {
+function narrowsEligibility(previous: ZoneRow, zone: ZoneRow): boolean {
   return (
     zone.retiredAt !== null ||
-    zone.totalSpaces < previous.totalSpaces ||
     previous.sizes.some((size) => !zone.sizes.includes(size)) ||
     previous.power.some((power) => !zone.power.includes(power))
   );
@@ -60,11 +64,15 @@ async function assertNothingStranded(
   previous: ZoneRow,
   zone: ZoneRow,
 ): Promise<void> {
+  const isSmaller = zone.totalSpaces < previous.totalSpaces;
+  const isNarrower = narrowsEligibility(previous, zone);
+  if (!isSmaller && !isNarrower) return;
+
   const future = getFutureWindow(now);
   const usage = await loadDetailedUsage(tx, zone, future, now);
-  const isTooSmall =
-    zone.totalSpaces < previous.totalSpaces && getPeakUse(usage, future) > zone.totalSpaces;
-  const stranded = (await listBookingsInZone(tx, zone.id)).filter(
+  const isTooSmall = isSmaller && getPeakUse(usage, future) > zone.totalSpaces;
+  const listCandidates = isTooSmall || isNarrower ? listBookingsInZone : listNumberedBookings;
+  const stranded = (await listCandidates(tx, zone.id)).filter(
     (booking) =>
       findZoneMismatch(zone, { equipment: booking.equipment, power: booking.power }, now) !==
         undefined ||
@@ -97,7 +105,7 @@ export function updateZone(
     const zone = getFirstRow(
       await tx.update(zones).set(changes).where(eq(zones.id, zoneId)).returning(),
     );
-    if (removesCapacity(previous, zone)) await assertNothingStranded(scope, previous, zone);
+    await assertNothingStranded(scope, previous, zone);
     await resizeLedger(tx, zone, now);
     await expireMismatchedEntries(scope, zone);
     scope.freedWindows.push({ zoneId, ...getFutureWindow(now) });

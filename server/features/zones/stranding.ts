@@ -3,7 +3,13 @@ import type { TimeWindow } from '@/contract/rules/portTime';
 import type { StrandedDetails } from '@/contract/zones';
 import type { Queryable } from '@/server/db/connection';
 import { ApiError } from '@/server/http/ApiError';
-import { bookings, isLiveBooking, isOnSite, type BookingRow } from '../bookings/tables';
+import {
+  bookings,
+  holdsSpaceNumber,
+  isLiveBooking,
+  isOnSite,
+  type BookingRow,
+} from '../bookings/tables';
 import { getPeakUse, type ZoneUsage } from '../capacity/usage';
 
 const MAX_LISTED_BOOKINGS = 100;
@@ -15,6 +21,13 @@ export function listBookingsInZone(db: Queryable, zoneId: string): Promise<Booki
     .from(bookings)
     .where(and(eq(bookings.zoneId, zoneId), or(isLiveBooking, isOnSite)))
     .orderBy(bookings.start, bookings.id);
+}
+
+export function listNumberedBookings(db: Queryable, zoneId: string): Promise<BookingRow[]> {
+  return db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.zoneId, zoneId), holdsSpaceNumber));
 }
 
 /** Whether use exceeds `spaceCount` at some time that `booking` and `window` share. */

@@ -1,8 +1,14 @@
 import { expect, test } from 'vitest';
-import { expectError, postCancellation, setUpLot } from '@/test/support/lot';
+import {
+  expectError,
+  postCancellation,
+  postCheckIn,
+  postCheckOut,
+  setUpLot,
+} from '@/test/support/lot';
 import { bookStay, buildStay, SERIES } from '@/test/support/parking';
 
-const { server, driver, otherDriver, zone } = setUpLot({ totalSpaces: 10 });
+const { server, driver, otherDriver, staff, zone, setPortTime } = setUpLot({ totalSpaces: 10 });
 
 async function listPlates(client, query) {
   return (await client.get('/bookings', query)).body.items.map(({ plate }) => plate);
@@ -31,6 +37,21 @@ test('each booking is in one tab', async () => {
 
   for (const tab of ['active', 'upcoming', 'past', 'requests'])
     expect(await listPlates(driver, { tab })).toEqual([tab.toUpperCase()]);
+});
+
+test('an overstaying truck is listed as active until it checks out', async () => {
+  const { booking } = await bookStay(driver, zone);
+  await setPortTime('2027-06-01 08:00');
+  await postCheckIn(staff, booking);
+  await setPortTime('2027-06-01 12:00');
+  expect(await listPlates(driver, { tab: 'active' })).toEqual([booking.plate]);
+  expect(await listPlates(driver, { tab: 'past' })).toEqual([]);
+  expect(await listPlates(otherDriver, { tab: 'active' })).toEqual([]);
+
+  await postCheckOut(staff, booking);
+
+  expect(await listPlates(driver, { tab: 'active' })).toEqual([]);
+  expect(await listPlates(driver, { tab: 'past' })).toEqual([booking.plate]);
 });
 
 test("another user's booking is neither listed nor found", async () => {
