@@ -47,8 +47,8 @@ export const receiptSchema = paymentHistoryItemSchema.extend({
   lines: z.array(receiptLineSchema),
   subtotalCents: centsSchema,
   taxCents: centsSchema,
-  /** False when the charge arrived after its hold had expired, and so bought nothing. */
-  hasBooking: z.boolean(),
+  /** The charge arrived after its hold had expired, so it bought nothing and is refunded. */
+  isLateCharge: z.boolean(),
   /** When the bank returned the ACH debit. */
   returnedAt: instantSchema.nullable(),
   /** In the user's language. `acceptedAt` is null for a debit under a standing authorization. */

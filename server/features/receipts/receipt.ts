@@ -84,7 +84,7 @@ export async function getReceipt(
     lines,
     subtotalCents: sumRows(lines, ({ subtotalCents }) => subtotalCents),
     taxCents: sumRows(lines, ({ taxCents }) => taxCents),
-    hasBooking: payment.outcome === 'completed',
+    isLateCharge: payment.outcome === 'refused',
     returnedAt: payment.returnedAt?.toISOString() ?? null,
     achAuthorization:
       payment.methodType === 'ach' ? buildAchAuthorization(settings, payment, user.language) : null,

@@ -36,6 +36,7 @@ export { SelectField } from './fields/SelectField';
 export { SubmitButton } from './fields/SubmitButton';
 export { TextField } from './fields/TextField';
 
+export { ControlRow } from './layout/ControlRow';
 export { FormScroll } from './layout/FormScroll';
 export { QueryList } from './layout/QueryList';
 export { QueryScreen } from './layout/QueryScreen';

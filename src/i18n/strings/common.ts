@@ -25,7 +25,7 @@ export const common = defineStrings({
   offlineUpdated: { en: 'Offline — updated {{time}}', es: 'Sin conexión — actualizado {{time}}' },
   refreshFailed: {
     en: "Couldn't refresh. This may be out of date.",
-    es: 'No se pudo actualizar. Puede haber cambios.',
+    es: 'No se pudo actualizar. Estos datos pueden no estar al día.',
   },
   portTimeNote: {
     en: 'Times are in port time ({{zone}}).',

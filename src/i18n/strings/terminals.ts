@@ -29,7 +29,7 @@ export const terminals = defineStrings({
     },
   },
   trend: {
-    title: { en: 'Turn time, last 12 hours', es: 'Tiempo en terminal, últimas 12 h' },
+    title: { en: 'Turn time, last 12 hours', es: 'Tiempo en terminal, últimas 12 horas' },
     range: { en: 'Low {{low}} · High {{high}}', es: 'Mínimo {{low}} · Máximo {{high}}' },
     empty: {
       en: 'No turn times were reported in the last 12 hours.',

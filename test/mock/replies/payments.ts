@@ -47,7 +47,7 @@ export const RECEIPT: Receipt = {
   lines: [RECEIPT_LINE],
   subtotalCents: BOOKING.subtotalCents,
   taxCents: BOOKING.taxCents,
-  hasBooking: true,
+  isLateCharge: false,
   returnedAt: null,
   achAuthorization: null,
 };

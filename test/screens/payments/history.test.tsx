@@ -26,7 +26,7 @@ test('a receipt shows a refund that waits for the debit', async () => {
 });
 
 test('the receipt of a late charge explains it and links to no booking', async () => {
-  await renderReceipt({ status: 'refunded', hasBooking: false });
+  await renderReceipt({ status: 'refunded', isLateCharge: true });
 
   expect(await screen.findByText(/Nothing was booked/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'View booking' })).toBeNull();

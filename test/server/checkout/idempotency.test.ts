@@ -141,14 +141,14 @@ describe('a charge with an unknown outcome', () => {
     ]);
   });
 
-  test('has a receipt without a booking when it is found after the hold has expired', async () => {
+  test('has the receipt of a late charge when it is found after the hold has expired', async () => {
     await setPortTime('2027-05-31 12:15');
     faults.clear();
     await setPortTime('2027-05-31 13:00');
 
     const [payment] = (await driver.get('/payments')).body.items;
 
-    expect((await driver.get(`/payments/${payment.id}`)).body.hasBooking).toBe(false);
+    expect((await driver.get(`/payments/${payment.id}`)).body.isLateCharge).toBe(true);
   });
 });
 

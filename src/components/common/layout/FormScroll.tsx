@@ -12,9 +12,10 @@ export function FormScroll({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CARET_CLEARANCE}
+      contentContainerStyle={{ flexGrow: 1 }}
       keyboardShouldPersistTaps="handled"
     >
-      <View className="gap-4 p-4">{children}</View>
+      <View className="grow gap-4 p-4">{children}</View>
     </KeyboardAwareScrollView>
   );
 }

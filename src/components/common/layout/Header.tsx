@@ -36,7 +36,7 @@ export function Header({ title, isTab, actions }: HeaderProps) {
           variant={isTab ? 'heading' : 'row'}
           numberOfLines={2}
           maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
-          className={`flex-1 pr-3 ${isTab ? 'pl-3' : ''}`}
+          className={`flex-1 py-1 pr-3 ${isTab ? 'pl-3' : ''}`}
         >
           {title}
         </AppText>

@@ -12,11 +12,12 @@ interface EmptyStateProps {
   description?: string;
   /** The next step. */
   action?: ButtonProps;
+  testID?: string;
 }
 
-export function EmptyState({ icon, title, description, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, description, action, testID }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
+    <View testID={testID} className="grow items-center justify-center gap-2 px-6 py-8">
       <Icon name={icon} size={64} color="hint" />
       <AppText variant="row" color="label" className="mt-1 text-center">
         {title}
@@ -42,6 +43,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   const getErrorMessage = useErrorMessage();
   return (
     <EmptyState
+      testID="error-state"
       icon={isConnectionError(toApiError(error)) ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={getErrorMessage(error)}
       action={

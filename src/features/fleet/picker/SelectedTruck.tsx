@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RosterDriver } from '@/contract/fleet';
-import { AppText, Banner, IconButton, TextField } from '@/src/components/common';
+import { AppText, Banner, ControlRow, IconButton, TextField } from '@/src/components/common';
 import { DriverSuggestions } from '../DriverSuggestions';
 import type { FleetTruck } from './selection';
 
@@ -41,10 +41,9 @@ export function SelectedTruck({ truck, drivers, errors, onChange, onRemove }: Se
         />
       </View>
       {errors.truck ? <Banner tone="danger" message={errors.truck} /> : null}
-      <View className="flex-row gap-2">
+      <ControlRow>
         <TextField
           kind="name"
-          className="flex-[3]"
           label={t('fleet.picker.driver')}
           aria-label={`${t('fleet.picker.driver')}, ${plate}`}
           value={driverName}
@@ -53,7 +52,6 @@ export function SelectedTruck({ truck, drivers, errors, onChange, onRemove }: Se
           onFocus={() => setWasDriverFocused(true)}
         />
         <TextField
-          className="flex-[2]"
           autoCapitalize="characters"
           autoCorrect={false}
           label={t('fleet.picker.reference')}
@@ -63,7 +61,7 @@ export function SelectedTruck({ truck, drivers, errors, onChange, onRemove }: Se
           error={errors.reference}
           onChange={(text) => onChange({ ...truck, reference: text })}
         />
-      </View>
+      </ControlRow>
       {wasDriverFocused && (
         <DriverSuggestions drivers={drivers} text={driverName} onSelect={changeDriver} />
       )}

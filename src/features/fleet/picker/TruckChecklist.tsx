@@ -4,7 +4,14 @@ import { View } from 'react-native';
 import type { RosterTruck } from '@/contract/fleet';
 import type { EquipmentSize } from '@/contract/primitives';
 import { MAX_FLEET_TRUCKS } from '@/contract/zones';
-import { AppText, Banner, Button, EmptyState, SearchField } from '@/src/components/common';
+import {
+  AppText,
+  Banner,
+  Button,
+  ControlRow,
+  EmptyState,
+  SearchField,
+} from '@/src/components/common';
 import { searchTrucks } from '../search';
 import { deselectTrucks, includesPlate, selectTrucks, type FleetTruck } from './selection';
 import { TruckOption } from './TruckOption';
@@ -45,10 +52,9 @@ export function TruckChecklist({
   return (
     <View className="gap-3">
       <SearchField label={t('fleet.trucks.search')} value={search} onChange={setSearch} />
-      <View className="flex-row gap-2">
+      <ControlRow>
         <Button
           variant="outlined"
-          className="flex-1"
           label={t(offersClear ? 'fleet.picker.clear' : 'fleet.picker.selectAll')}
           isDisabled={!offersClear && !canSelectMore}
           onPress={() =>
@@ -59,12 +65,8 @@ export function TruckChecklist({
             )
           }
         />
-        <Button
-          className="flex-1"
-          label={t('fleet.picker.done', { count: selection.length })}
-          onPress={onDone}
-        />
-      </View>
+        <Button label={t('fleet.picker.done', { count: selection.length })} onPress={onDone} />
+      </ControlRow>
       {isLimitReached && (
         <Banner message={t('fleet.picker.limitReached', { max: MAX_FLEET_TRUCKS })} />
       )}

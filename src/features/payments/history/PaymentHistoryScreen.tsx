@@ -24,7 +24,11 @@ function PaymentCard({ payment, onPress }: { payment: PaymentHistoryItem; onPres
     <Card onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <PaymentStatusBadge status={payment.status} />
-        <AppText variant="heading" color={payment.status === 'voided' ? 'secondary' : 'foreground'}>
+        <AppText
+          variant="heading"
+          color={payment.status === 'voided' ? 'secondary' : 'foreground'}
+          className="ml-auto"
+        >
           {formatCents(payment.amountCents)}
         </AppText>
       </View>

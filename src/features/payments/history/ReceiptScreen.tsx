@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { receiptEndpoints, type Receipt } from '@/contract/receipts';
 import { callEndpoint } from '@/src/api/client';
 import { useGetReceiptQuery } from '@/src/api/payments';
-import { Banner, Button, QueryState, Screen, ScreenScroll } from '@/src/components/common';
+import {
+  Banner,
+  Button,
+  ControlRow,
+  QueryState,
+  Screen,
+  ScreenScroll,
+} from '@/src/components/common';
 import { useDevice } from '@/src/device/DeviceContext';
 import { useFormat } from '@/src/hooks/useFormat';
 import { usePort } from '@/src/hooks/usePort';
@@ -50,21 +56,19 @@ function ReceiptActions({ receipt }: { receipt: Receipt }) {
     callEndpoint(receiptEndpoints.createReceiptLink, { params: { id: receipt.id } }),
   );
   return (
-    <View className="flex-row gap-3">
+    <ControlRow>
       <Button
         variant="outlined"
         icon="share-outline"
         label={t('common.share')}
-        className="flex-1"
         onPress={() => shareText(shareContent).catch(showErrorToast)}
       />
       <Button
         icon="document-text-outline"
         label={t('payments.receipt.openPdf')}
-        className="flex-1"
         {...downloadProps}
       />
-    </View>
+    </ControlRow>
   );
 }
 
@@ -82,9 +86,9 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
         <QueryState query={query}>
           {(receipt) => (
             <>
-              {!receipt.hasBooking && <Banner message={t('payments.receipt.noBooking')} />}
+              {receipt.isLateCharge && <Banner message={t('payments.receipt.noBooking')} />}
               <ReceiptDetails receipt={receipt} />
-              {receipt.hasBooking && (
+              {!receipt.isLateCharge && (
                 <Button
                   variant="tinted"
                   label={t('common.viewBooking')}

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, FormTextField } from '@/src/components/common';
+import { AppText, ControlRow, FormTextField } from '@/src/components/common';
 import { formatCardNumber, formatExpiry, extractDigits } from './cardText';
 import type { NewMethodForms } from './useNewMethodForms';
 
@@ -39,7 +39,7 @@ export function CardFields({ form }: { form: NewMethodForms['cardForm'] }) {
           )
         }
       />
-      <View className="flex-row gap-3">
+      <ControlRow>
         <FormTextField
           control={control}
           name="expiry"
@@ -48,7 +48,6 @@ export function CardFields({ form }: { form: NewMethodForms['cardForm'] }) {
           kind="integer"
           autoComplete="cc-exp"
           formatText={formatExpiry}
-          className="flex-1"
         />
         <FormTextField
           control={control}
@@ -58,9 +57,8 @@ export function CardFields({ form }: { form: NewMethodForms['cardForm'] }) {
           autoComplete="cc-csc"
           maxLength={4}
           formatText={extractDigits}
-          className="flex-1"
         />
-      </View>
+      </ControlRow>
       <FormTextField
         control={control}
         name="holderName"

@@ -7,6 +7,7 @@ import {
   AppText,
   Button,
   Card,
+  ControlRow,
   FormMultiChoiceChips,
   FormTimeField,
   IconButton,
@@ -55,21 +56,19 @@ function ShiftCard({ control, index, onRemove }: ShiftCardProps) {
           label: formatWeekday(weekday, language),
         }))}
       />
-      <View className="flex-row gap-3 pt-1">
+      <ControlRow>
         <FormTimeField
           control={control}
           name={`${name}.opens`}
           label={t('staffTerminals.shifts.opens')}
-          className="flex-1"
         />
         <FormTimeField
           control={control}
           name={`${name}.closes`}
           label={t('staffTerminals.shifts.closes')}
           hint={isOvernight(group) ? t('staffTerminals.shifts.nextDay') : undefined}
-          className="flex-1"
         />
-      </View>
+      </ControlRow>
     </Card>
   );
 }

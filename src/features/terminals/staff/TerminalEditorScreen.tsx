@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { TerminalDetail } from '@/contract/terminals';
 import {
   useCreateTerminalMutation,
@@ -10,6 +9,7 @@ import {
 } from '@/src/api/terminals';
 import {
   AppText,
+  ControlRow,
   FormScroll,
   FormTextField,
   PortTimeNote,
@@ -68,22 +68,20 @@ function TerminalEditor({ title, terminal }: { title: string; terminal?: Termina
           <AppText variant="caption" color="secondary" className="-mt-2">
             {t('staffTerminals.editor.thresholdsHint')}
           </AppText>
-          <View className="flex-row gap-3">
+          <ControlRow>
             <FormTextField
               control={control}
               name="busyAboveMin"
               kind="integer"
               label={t('staffTerminals.editor.busyAbove')}
-              className="flex-1"
             />
             <FormTextField
               control={control}
               name="severeAboveMin"
               kind="integer"
               label={t('staffTerminals.editor.severeAbove')}
-              className="flex-1"
             />
-          </View>
+          </ControlRow>
         </Section>
         <ShiftFields control={control} />
         <PortTimeNote />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { dateSchema } from '@/contract/primitives';
 import {
@@ -27,6 +26,7 @@ import {
 import {
   Button,
   ChoiceChips,
+  ControlRow,
   FormDateField,
   FormScroll,
   FormTextField,
@@ -129,22 +129,20 @@ function NoticeEditor({ terminal }: { terminal: Terminal }) {
           value={statusField.value ?? 'automatic'}
           onChange={(status) => statusField.onChange(status === 'automatic' ? null : status)}
         />
-        <View className="flex-row gap-3">
+        <ControlRow>
           <FormDateField
             control={control}
             name="expiryDate"
             label={t('staffTerminals.notice.expiryDate')}
             minDate={today}
             maxDate={addCalendarDays(today, MAX_NOTICE_DAYS)}
-            className="flex-1"
           />
           <FormTimeField
             control={control}
             name="expiryTime"
             label={t('staffTerminals.notice.expiryTime')}
-            className="flex-1"
           />
-        </View>
+        </ControlRow>
         <PortTimeNote />
         {terminal.notice && (
           <Button
