@@ -31,7 +31,7 @@ export {
   FormTimeField,
   useFormField,
 } from './fields/formBindings';
-export { SearchField } from './fields/SearchField';
+export { SearchBar, SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { SubmitButton } from './fields/SubmitButton';
 export { TextField } from './fields/TextField';

@@ -10,8 +10,14 @@ export interface PanelQuery<Data> {
   refetch: () => unknown;
 }
 
+interface PanelStateProps {
+  query: PanelQuery<unknown>;
+  /** Names what failed to load. */
+  errorTitle: string;
+}
+
 /** The loading or error state of `query`, compact enough to leave the map in view. */
-export function PanelState({ query }: { query: PanelQuery<unknown> }) {
+export function PanelState({ query, errorTitle }: PanelStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -20,6 +26,7 @@ export function PanelState({ query }: { query: PanelQuery<unknown> }) {
   return query.error ? (
     <Banner
       tone="warning"
+      title={errorTitle}
       message={getErrorMessage(query.error)}
       action={{ label: t('common.retry'), onPress: query.refetch }}
     />

@@ -88,6 +88,7 @@ export function TrafficScreen() {
       <View className="gap-2 border-t border-border px-4 py-3">
         {traffic && <FlowLegend traffic={traffic} />}
         <PanelState
+          errorTitle={t('shell.tabs.Traffic')}
           query={camerasQuery.error && !trafficQuery.error ? camerasQuery : trafficQuery}
         />
         <PortTimeNote />

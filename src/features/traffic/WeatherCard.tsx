@@ -47,10 +47,11 @@ function WeatherReport({ weather }: { weather: Weather }) {
 }
 
 export function WeatherCard({ query }: { query: PanelQuery<Weather> }) {
+  const { t } = useTranslation();
   return (
     <View className="gap-1 border-b border-border px-4 py-3">
       {query.currentData && <WeatherReport weather={query.currentData} />}
-      <PanelState query={query} />
+      <PanelState query={query} errorTitle={t('weather.title')} />
     </View>
   );
 }

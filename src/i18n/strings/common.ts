@@ -15,7 +15,10 @@ export const common = defineStrings({
   clearSearch: { en: 'Clear search', es: 'Borrar búsqueda' },
   findParking: { en: 'Find parking', es: 'Buscar espacio' },
   viewBooking: { en: 'View booking', es: 'Ver reserva' },
-  cannotCall: { en: "This device can't make calls.", es: 'Este dispositivo no puede llamar.' },
+  appNotOpened: {
+    en: 'No app on this phone could open that.',
+    es: 'Ninguna app de este teléfono pudo abrirlo.',
+  },
   showText: { en: 'Show characters', es: 'Mostrar caracteres' },
   hideText: { en: 'Hide characters', es: 'Ocultar caracteres' },
   loading: { en: 'Loading', es: 'Cargando' },

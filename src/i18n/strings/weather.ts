@@ -1,6 +1,7 @@
 import { defineStrings } from '../defineStrings';
 
 export const weather = defineStrings({
+  title: { en: 'Weather', es: 'Clima' },
   wind: { en: 'Wind', es: 'Viento' },
   visibility: { en: 'Visibility', es: 'Visibilidad' },
   empty: { en: 'No weather report yet', es: 'Aún no hay reporte del clima' },

@@ -50,3 +50,12 @@ export function SearchField({ label, value, onChange, ...inputProps }: SearchFie
     </View>
   );
 }
+
+/** A `SearchField` with the margins that it has above a list. */
+export function SearchBar(props: SearchFieldProps) {
+  return (
+    <View className="px-4 pb-1 pt-3">
+      <SearchField {...props} />
+    </View>
+  );
+}

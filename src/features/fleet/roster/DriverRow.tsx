@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RosterDriver } from '@/contract/fleet';
 import { IconButton, MenuRow } from '@/src/components/common';
-import { usePhoneCall } from '@/src/hooks/usePhoneCall';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { formatPhone } from '@/src/i18n/formatPhone';
 
 export function DriverRow({
@@ -13,7 +13,7 @@ export function DriverRow({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
-  const callPhone = usePhoneCall();
+  const { callPhone } = useExternalApps();
   return (
     <View className="flex-row items-center pl-4">
       <View className={`rounded-full ${phone ? 'bg-primary-tint' : 'bg-muted'}`}>

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, QueryList, SearchField } from '@/src/components/common';
+import { EmptyState, QueryList, SearchBar } from '@/src/components/common';
 import type { QueryResult } from '@/src/components/common/states/QueryState';
 
 export type RosterTab = 'trucks' | 'drivers';
@@ -36,9 +35,7 @@ export function RosterList<Item extends { id: string }>({
       renderItem={renderItem}
       header={
         hasItems && (
-          <View className="px-4 pb-1 pt-3">
-            <SearchField label={t(`fleet.${tab}.search`)} value={search} onChange={setSearch} />
-          </View>
+          <SearchBar label={t(`fleet.${tab}.search`)} value={search} onChange={setSearch} />
         )
       }
       empty={

@@ -10,11 +10,10 @@ import {
   Screen,
   ScreenScroll,
 } from '@/src/components/common';
-import { useDevice } from '@/src/device/DeviceContext';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useFormat } from '@/src/hooks/useFormat';
 import { usePort } from '@/src/hooks/usePort';
 import type { ScreenProps } from '@/src/navigation/routes';
-import { useToast } from '@/src/providers/ToastProvider';
 import { useFileDownload } from '../useFileDownload';
 import { ReceiptDetails } from './ReceiptDetails';
 import { useReceiptLabels } from './useReceiptLabels';
@@ -49,8 +48,7 @@ function useShareContent(receipt: Receipt) {
 
 function ReceiptActions({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
-  const { shareText } = useDevice();
-  const { showErrorToast } = useToast();
+  const { shareText } = useExternalApps();
   const shareContent = useShareContent(receipt);
   const downloadProps = useFileDownload(() =>
     callEndpoint(receiptEndpoints.createReceiptLink, { params: { id: receipt.id } }),
@@ -61,7 +59,7 @@ function ReceiptActions({ receipt }: { receipt: Receipt }) {
         variant="outlined"
         icon="share-outline"
         label={t('common.share')}
-        onPress={() => shareText(shareContent).catch(showErrorToast)}
+        onPress={() => shareText(shareContent)}
       />
       <Button
         icon="document-text-outline"

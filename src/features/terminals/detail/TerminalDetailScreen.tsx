@@ -8,8 +8,8 @@ import {
   Screen,
   ScreenScroll,
 } from '@/src/components/common';
-import { useDevice } from '@/src/device/DeviceContext';
 import { CameraGallery } from '@/src/features/cameras';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { usePolling } from '@/src/hooks/usePolling';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { TerminalCard } from '../TerminalCard';
@@ -19,14 +19,14 @@ import { TrendSection } from './TrendSection';
 
 function DirectionsButton({ terminal: { name, lat, lon } }: { terminal: TerminalDetail }) {
   const { t } = useTranslation();
-  const device = useDevice();
+  const { openDirections } = useExternalApps();
   if (lat === null || lon === null) return null;
   return (
     <IconButton
       icon="navigate-outline"
       color="primary"
       label={t('terminals.directions')}
-      onPress={() => device.openInMaps({ name, lat, lon })}
+      onPress={() => openDirections({ name, lat, lon })}
     />
   );
 }
