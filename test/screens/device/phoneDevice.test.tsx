@@ -8,6 +8,13 @@ import { DateField, PortMap, Screen, TimeField } from '@/src/components/common';
 import { phoneDevice } from '@/src/device/phone';
 import { mockApi, renderScreen } from '../support';
 
+// Under jest-expo the native side of these two returns a promise of undefined.
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+}));
+
 function renderOnPhone(element) {
   return renderScreen(() => <Screen title="Subject">{element}</Screen>, { device: phoneDevice });
 }
