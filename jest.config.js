@@ -22,6 +22,8 @@ module.exports = {
   // The first render transforms React Native's lazily loaded modules when the cache is cold.
   testTimeout: 120_000,
   maxWorkers: 2,
+  // A worker's heap grows by about 150 MB with each test file.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createProject('ios', '**/*.test.{ts,tsx}'),
     createProject('android', '**/device/*.test.{ts,tsx}'),

@@ -24,7 +24,16 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
+// React's development build captures a stack trace for each element. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 30_000 });
+
+// Replies, Redux batches and list timers update the app at any time, as on a phone, and tests wait
+// for the outcome with `findBy…`. Testing Library still turns this on around each event it fires.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 beforeAll(() => mockApi.start());
 afterAll(() => mockApi.stop());
