@@ -17,12 +17,10 @@ test("a map pin brings its zone's card into view", async ({ app, page, server })
 });
 
 test.describe('a phone in New York at 02:30 on 2 June', () => {
-  test.use({
-    timezoneId: 'America/New_York',
-    serverOptions: { now: parsePortTime('2027-06-01 23:30') },
-  });
+  test.use({ timezoneId: 'America/New_York' });
 
   test('can still pick 1 June, in port time', async ({ app, page, server }) => {
+    await server.setClock(parsePortTime('2027-06-01 23:30'));
     await server.createZone();
     await app.open('/parking');
 

@@ -1,25 +1,34 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startTestServer } from '@/test/support/testServer';
 import { createAppDriver } from './appDriver';
-import { findChromium } from './chromium';
+import { getLaunchOptions } from './chromium';
 
 // Chromium logs every refused or dropped request, also those that the app handles.
 const HANDLED_REQUEST_FAILURE = /^Failed to load resource: (net::ERR_|.* status of (4\d\d|503))/;
 
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
 interface Fixtures {
-  serverOptions: Parameters<typeof startTestServer>[0];
-  server: Awaited<ReturnType<typeof startTestServer>>;
+  server: TestServer;
   app: ReturnType<typeof createAppDriver>;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  launchOptions: [{ executablePath: findChromium() }, { scope: 'worker' }],
-  serverOptions: [{}, { option: true }],
+export const test = baseTest.extend<Fixtures, { workerServer: TestServer }>({
+  launchOptions: [getLaunchOptions(), { scope: 'worker' }],
 
-  async server({ serverOptions }, provide) {
-    const server = await startTestServer(serverOptions);
-    await provide(server);
-    await server.stop();
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ workerServer }, provide) {
+    await workerServer.reset();
+    await provide(workerServer);
   },
 
   async app({ page, server }, provide) {
