@@ -45,6 +45,7 @@ export const checkoutInputSchema = z
     /** Port dates to omit from a series. */
     skipDates: z.array(dateSchema).max(MAX_OCCURRENCES).optional(),
     waitlistEntryId: idSchema.nullish(),
+    /** A different total is refused as `price_changed`, with the new one in `details.totalCents`. */
     quotedTotalCents: centsSchema.optional(),
     reference: referenceSchema.nullish(),
     /** May be omitted only when the total is zero. */
@@ -79,8 +80,6 @@ export type CheckoutState = z.infer<typeof checkoutStateSchema>;
 
 /** `details` of `zone_full`. */
 export const zoneFullDetailsSchema = z.object({ fullDates: z.array(dateSchema) });
-/** `details` of `price_changed`. */
-export const priceChangedDetailsSchema = z.object({ totalCents: centsSchema });
 /** `details` of `plate_overlap`. */
 export const plateOverlapDetailsSchema = z.object({ plate: z.string(), orderNo: z.string() });
 

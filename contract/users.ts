@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { equipmentSchema, idSchema, instantSchema } from './primitives';
 
-export const ROLES = ['driver', 'dispatcher', 'staff'] as const;
+const ROLES = ['driver', 'dispatcher', 'staff'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 

@@ -3,7 +3,7 @@ import { defineEndpoint } from './endpoint';
 import { createLineSchema, createListSchema, idSchema, instantSchema } from './primitives';
 
 export const MAX_LISTED_VESSELS = 2000;
-export const MAX_VESSEL_SEARCH_LENGTH = 100;
+const MAX_VESSEL_SEARCH_LENGTH = 100;
 
 export const VESSEL_PHASES = ['en_route', 'at_port', 'arriving', 'departing'] as const;
 export type VesselPhase = (typeof VESSEL_PHASES)[number];
