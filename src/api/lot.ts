@@ -5,7 +5,7 @@ import { BOOKING_CHANGE_TAGS } from './bookings';
 import { PAYMENT_TIMEOUT_MS } from './client';
 import { defineMutation, definePagedQuery, defineQuery } from './definitions';
 
-export const lotApi = baseApi.injectEndpoints({
+const lotApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listApprovals: definePagedQuery(build, lotEndpoints.listApprovals, ['Approvals']),
     countApprovals: defineQuery(build, lotEndpoints.listApprovals, ['Approvals']),

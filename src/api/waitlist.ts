@@ -2,7 +2,7 @@ import { waitlistEndpoints } from '@/contract/waitlist';
 import { baseApi } from './baseApi';
 import { defineMutation, defineQuery } from './definitions';
 
-export const waitlistApi = baseApi.injectEndpoints({
+const waitlistApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listWaitlist: defineQuery(build, waitlistEndpoints.listWaitlist, ['Waitlist']),
     joinWaitlist: defineMutation(build, waitlistEndpoints.joinWaitlist, ['Waitlist', 'Zones']),

@@ -10,7 +10,7 @@ export { RemoteImage } from './content/RemoteImage';
 
 export { Button } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';
-export { ChoiceChips, MultiChoiceChips } from './controls/ChoiceChips';
+export { ChoiceChips } from './controls/ChoiceChips';
 export { IconButton } from './controls/IconButton';
 export { MenuRow } from './controls/MenuRow';
 export type { Option } from './controls/option';
@@ -48,6 +48,6 @@ export { Sheet } from './overlays/Sheet';
 
 export { EmptyState, ErrorState } from './states/EmptyState';
 export { getVisibleData, QueryState } from './states/QueryState';
-export { CardSkeletons, Skeleton, Spinner } from './states/Skeleton';
-export { isStale, StaleLabel } from './states/StaleLabel';
+export { Skeleton, Spinner } from './states/Skeleton';
+export { isStale } from './states/StaleLabel';
 export { UpdateTime } from './states/UpdateTime';

@@ -12,7 +12,7 @@ export function CancellationTerms({ zone, now }: { zone: ZoneQuote; now: Date })
   const cancellable = occurrences.filter(({ cancelDeadline }) => now <= new Date(cancelDeadline));
   const closedCount = occurrences.length - cancellable.length;
 
-  function getText(): string {
+  function describeTerms(): string {
     if (!cancellable[0]) return t(`checkout.cancellation.closed.${zone.mode}`);
     const deadline = formatInstant(cancellable[0].cancelDeadline, 'dateTime');
     if (occurrences.length === 1) return t('checkout.cancellation.until', { deadline });
@@ -34,7 +34,7 @@ export function CancellationTerms({ zone, now }: { zone: ZoneQuote; now: Date })
         color={color}
       />
       <AppText variant="caption" color={color} className="flex-1">
-        {getText()}
+        {describeTerms()}
       </AppText>
     </View>
   );

@@ -57,10 +57,12 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
     return <UnavailableFooter zone={quote.current} checkout={checkout} />;
   }
 
-  function getLabel(): string {
-    if (!totalCents) return t(isRequest ? 'checkout.sendRequest' : 'checkout.confirm');
+  function getButtonLabel(): string {
+    if (!totalCents || !checkout.hasTrucks) {
+      return t(isRequest ? 'checkout.sendRequest' : 'checkout.confirm');
+    }
     return t(isRequest ? 'checkout.request' : 'checkout.pay', { total: formatCents(totalCents) });
   }
 
-  return <PayButton attempt={attempt} label={getLabel()} onPress={form.submit} />;
+  return <PayButton attempt={attempt} label={getButtonLabel()} onPress={form.submit} />;
 }

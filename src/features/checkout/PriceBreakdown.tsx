@@ -28,7 +28,7 @@ function LineRows({ line, quote, truckCount }: PriceBreakdownProps & { line: Quo
       {line.capApplied && (
         <DetailRow
           label={t('checkout.price.cap', { cap: formatCents(quote.dailyCapCents), count: days })}
-          value={`−${formatCents(hourlyCents - subtotalCents)}`}
+          value={formatCents(subtotalCents - hourlyCents)}
           valueColor="success"
         />
       )}

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { normalizePlate } from '@/contract/primitives';
 import type { Zone } from '@/contract/zones';
 import {
+  ControlRow,
   FormTextField,
   SegmentedControl,
   SelectField,
@@ -91,20 +91,15 @@ export function TruckFields({ zone, checkout }: TruckFieldsProps) {
           onChange={trucksField.onChange}
         />
       ) : (
-        <View className="flex-row gap-3">
+        <ControlRow>
           <PlateField checkout={checkout} />
-          <FormTextField
-            className="flex-1"
-            control={control}
-            name="reference"
-            label={t('checkout.reference')}
-          />
-        </View>
+          <FormTextField control={control} name="reference" label={t('checkout.reference')} />
+        </ControlRow>
       )}
-      <View className="flex-row gap-3">
+      <ControlRow>
         {!isFleet && <ZoneSelect name="equipment" zone={zone} checkout={checkout} />}
         <ZoneSelect name="power" zone={zone} checkout={checkout} />
-      </View>
+      </ControlRow>
     </>
   );
 }

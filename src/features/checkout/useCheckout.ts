@@ -143,6 +143,8 @@ export function useCheckout({ route: { params }, navigation }: ScreenProps<'Chec
   return {
     form,
     isFleet,
+    /** Until a fleet order has a truck, its quote is for one. */
+    hasTrucks: !isFleet || trucks.length > 0,
     quote,
     selection,
     attempt,

@@ -9,9 +9,7 @@ import { useServerNow } from '@/src/hooks/useServerNow';
 import type { StackParams, StayParams } from '@/src/navigation/routes';
 
 /** `startPassed`: the hour in which the stay starts ended while the screen was open. */
-export type CheckoutAvailability = Availability | 'startPassed';
-
-export type CheckoutQuote = ReturnType<typeof useCheckoutQuote>;
+type CheckoutAvailability = Availability | 'startPassed';
 
 export function useCheckoutQuote(params: StackParams['Checkout'], truckCount: number) {
   const { zoneId, start, end, freq, until, skipDates, waitlistEntryId } = params;

@@ -30,7 +30,6 @@ const truckFormSchema = truckInputSchema
   .pipe(truckInputSchema);
 
 export type TruckInput = z.output<typeof truckFormSchema>;
-export type TruckForm = ReturnType<typeof useTruckForm>;
 
 export function useTruckForm(
   params: StackParams['Checkout'],

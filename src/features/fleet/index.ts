@@ -1,4 +1,3 @@
-export { formatPhone } from '@/src/i18n/formatPhone';
 export { FleetTruckPicker } from './picker/FleetTruckPicker';
 export type { FleetTruck } from './picker/selection';
 export { FleetRosterScreen } from './roster/FleetRosterScreen';

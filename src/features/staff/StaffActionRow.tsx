@@ -26,7 +26,7 @@ const ACTION_ICONS: Record<StaffActionKind, IconName> = {
 export function StaffActionRow({ entry }: { entry: StaffAction }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
-  const deletedName = t('staff.log.deletedAccount');
+  const deletedName = t('common.deletedAccount');
   const actorName = entry.staffId ? entry.staffName || deletedName : t('staff.log.operator');
 
   return (

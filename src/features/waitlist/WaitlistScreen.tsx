@@ -10,12 +10,13 @@ import {
   Section,
 } from '@/src/components/common';
 import { PushDeniedBanner } from '@/src/features/notices';
-import type { ScreenProps } from '@/src/navigation/routes';
+import { useFindParkingAction } from '@/src/hooks/useFindParkingAction';
 import { EntryCard } from './EntryCard';
 import { useWaitlist } from './useWaitlist';
 
-export function WaitlistScreen({ navigation }: ScreenProps<'Waitlist'>) {
+export function WaitlistScreen() {
   const { t } = useTranslation();
+  const findParkingAction = useFindParkingAction();
   const { query, now, entries, openEntries } = useWaitlist();
   const offeredEntries = openEntries.filter(({ status }) => status === 'offered');
   const waitingEntries = openEntries.filter(({ status }) => status === 'waiting');
@@ -46,10 +47,7 @@ export function WaitlistScreen({ navigation }: ScreenProps<'Waitlist'>) {
       icon="hourglass-outline"
       title={t('waitlist.empty.title')}
       description={t('waitlist.empty.description')}
-      action={{
-        label: t('waitlist.empty.action'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Parking' }),
-      }}
+      action={findParkingAction}
     />
   );
 

@@ -34,7 +34,7 @@ export const account = defineStrings({
     },
     noEquipment: { en: 'No default', es: 'Ninguno' },
     credentials: { en: 'Sign-in details', es: 'Datos de acceso' },
-    saved: { en: 'Profile saved', es: 'Perfil guardado' },
+    saved: { en: 'Profile saved.', es: 'Perfil guardado.' },
   },
   email: {
     title: { en: 'Change e-mail', es: 'Cambiar correo' },
@@ -43,7 +43,7 @@ export const account = defineStrings({
       es: 'Inicias sesión y recibes tus recibos en {{email}}. Enviaremos un código al correo nuevo para confirmarlo.',
     },
     label: { en: 'New e-mail', es: 'Correo nuevo' },
-    saved: { en: 'E-mail changed', es: 'Correo cambiado' },
+    saved: { en: 'E-mail changed.', es: 'Correo cambiado.' },
   },
   password: {
     change: { en: 'Change password', es: 'Cambiar contraseña' },
@@ -127,6 +127,6 @@ export const account = defineStrings({
     confirmTitle: { en: 'Delete your account?', es: '¿Eliminar tu cuenta?' },
     confirmMessage: { en: "This can't be undone.", es: 'Esto no se puede deshacer.' },
     confirm: { en: 'Delete', es: 'Eliminar' },
-    done: { en: 'Your account was deleted', es: 'Se eliminó tu cuenta' },
+    done: { en: 'Your account was deleted.', es: 'Se eliminó tu cuenta.' },
   },
 });

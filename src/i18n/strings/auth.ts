@@ -52,7 +52,7 @@ export const auth = defineStrings({
       es: `Al menos ${PASSWORD_LENGTH.min} caracteres. Sin contraseña, entras con un código por correo.`,
     },
     continue: { en: 'Continue', es: 'Continuar' },
-    created: { en: 'Your account is ready', es: 'Tu cuenta está lista' },
+    created: { en: 'Your account is ready.', es: 'Tu cuenta está lista.' },
     existsTitle: { en: 'You already have an account', es: 'Ya tienes una cuenta' },
     existsMessage: {
       en: 'Sign in to {{email}}? Its details and password stay as they are.',
@@ -72,7 +72,7 @@ export const auth = defineStrings({
     },
     submit: { en: 'Save and sign in', es: 'Guardar e iniciar sesión' },
   },
-  passwordSaved: { en: 'Password saved', es: 'Contraseña guardada' },
+  passwordSaved: { en: 'Password saved.', es: 'Contraseña guardada.' },
   code: {
     send: { en: 'Send code', es: 'Enviar código' },
     heading: { en: 'Check your e-mail', es: 'Revisa tu correo' },

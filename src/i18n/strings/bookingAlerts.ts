@@ -39,5 +39,4 @@ export const bookingAlerts = defineStrings({
     es: 'Esta solicitud extiende otra reserva.',
   },
   viewRequest: { en: 'View request', es: 'Ver solicitud' },
-  viewBooking: { en: 'View booking', es: 'Ver reserva' },
 });

@@ -71,14 +71,8 @@ export const bookings = defineStrings({
     space: { en: 'Space', es: 'Espacio' },
     spaceAtStart: { en: 'Space given when the stay starts', es: 'El espacio se asigna al empezar' },
     spaceAtGate: { en: 'Ask for your space at the gate', es: 'Pide tu espacio en la caseta' },
-    from: { en: 'From', es: 'Desde' },
-    until: { en: 'Until', es: 'Hasta' },
     order: { en: 'Order', es: 'Pedido' },
     directions: { en: 'Directions', es: 'Cómo llegar' },
-    appNotOpened: {
-      en: 'No app on this phone could open that.',
-      es: 'Ninguna app de este teléfono pudo abrirlo.',
-    },
   },
   share: {
     title: { en: 'Parking order {{orderNo}}', es: 'Pedido de estacionamiento {{orderNo}}' },

@@ -23,6 +23,7 @@ export const common = defineStrings({
   hideText: { en: 'Hide characters', es: 'Ocultar caracteres' },
   loading: { en: 'Loading', es: 'Cargando' },
   noData: { en: 'No data', es: 'Sin datos' },
+  deletedAccount: { en: 'Deleted account', es: 'Cuenta eliminada' },
   stale: { en: 'Stale', es: 'Desactualizado' },
   offline: { en: 'Offline', es: 'Sin conexión' },
   offlineUpdated: { en: 'Offline — updated {{time}}', es: 'Sin conexión — actualizado {{time}}' },

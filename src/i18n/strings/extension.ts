@@ -5,8 +5,6 @@ export const extension = defineStrings({
   newEnd: { en: 'New end', es: 'Nuevo fin' },
   choiceLabel: { en: 'How much longer?', es: '¿Cuánto tiempo más?' },
   custom: { en: 'Choose an end', es: 'Elegir el fin' },
-  endDate: { en: 'End date', es: 'Fecha de fin' },
-  endTime: { en: 'End time', es: 'Hora de fin' },
   extraTime: { en: '{{duration}} more', es: '{{duration}} más' },
   priceNote: {
     en: 'The price of the whole stay, less what you paid. You keep your space.',

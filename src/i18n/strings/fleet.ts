@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const fleet = defineStrings({
   title: { en: 'Fleet roster', es: 'Lista de la flota' },
   noMatches: { en: 'Nothing matches that search', es: 'Nada coincide con esa búsqueda' },
-  saved: { en: '{{name}} saved', es: 'Se guardó: {{name}}' },
+  saved: { en: '{{name}} saved.', es: 'Se guardó: {{name}}.' },
   remove: {
     action: { en: 'Remove from roster', es: 'Quitar de la lista' },
     title: { en: 'Remove {{name}}?', es: '¿Quitar a {{name}}?' },
@@ -11,7 +11,7 @@ export const fleet = defineStrings({
       en: 'Existing bookings stay as they are.',
       es: 'Las reservas existentes no cambian.',
     },
-    done: { en: '{{name}} removed', es: 'Se quitó: {{name}}' },
+    done: { en: '{{name}} removed.', es: 'Se quitó: {{name}}.' },
   },
   trucks: {
     label: { en: 'Trucks', es: 'Camiones' },

@@ -13,7 +13,6 @@ export const lot = defineStrings({
     series: { en: 'Series', es: 'Serie' },
     bookedBy: { en: 'Booked by', es: 'Reservada por' },
     call: { en: 'Call', es: 'Llamar' },
-    deletedAccount: { en: 'Deleted account', es: 'Cuenta eliminada' },
   },
   refund: {
     title: { en: 'Cancel and refund', es: 'Cancelar y reembolsar' },

@@ -101,19 +101,19 @@ export const payments = defineStrings({
       en: 'Nothing is charged now. The payment processor stores the number; Drayside keeps only its last four digits.',
       es: 'No se cobra nada ahora. El procesador de pagos guarda el número; Drayside solo conserva los últimos cuatro dígitos.',
     },
-    saved: { en: '{{name}} saved', es: 'Se guardó {{name}}' },
+    saved: { en: '{{name}} saved.', es: 'Se guardó {{name}}.' },
     default: { en: 'Default', es: 'Principal' },
     makeDefault: { en: 'Make default', es: 'Hacer principal' },
     defaultChanged: {
-      en: '{{name}} is now your default',
-      es: '{{name}} es ahora tu método principal',
+      en: '{{name}} is now your default.',
+      es: '{{name}} es ahora tu método principal.',
     },
     removeTitle: { en: 'Remove {{name}}?', es: '¿Quitar {{name}}?' },
     removeMessage: {
       en: 'Refunds of earlier payments still go back to it.',
       es: 'Los reembolsos de pagos anteriores seguirán llegando a este método.',
     },
-    removed: { en: '{{name}} removed', es: 'Se quitó {{name}}' },
+    removed: { en: '{{name}} removed.', es: 'Se quitó {{name}}.' },
     inUse: {
       title: { en: 'This method is still in use', es: 'Este método sigue en uso' },
       requests_one: {

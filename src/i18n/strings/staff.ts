@@ -20,7 +20,7 @@ export const staff = defineStrings({
       es: 'Primero necesita una cuenta de Drayside, y tendrá que volver a iniciar sesión.',
     },
     appointSubmit: { en: 'Appoint', es: 'Nombrar' },
-    appointed: { en: '{{name}} is now staff', es: '{{name}} ya es parte del personal' },
+    appointed: { en: '{{name}} is now staff.', es: '{{name}} ya es parte del personal.' },
     removeLabel: { en: 'Remove {{name}}', es: 'Quitar a {{name}}' },
     removeTitle: { en: 'Remove from staff?', es: '¿Quitar del personal?' },
     removeMessage: {
@@ -31,7 +31,7 @@ export const staff = defineStrings({
       en: 'You will be signed out and lose the staff tools. Only another staff member can appoint you again.',
       es: 'Se cerrará tu sesión y perderás las herramientas del personal. Solo otro miembro podrá volver a nombrarte.',
     },
-    removed: { en: '{{name}} is no longer staff', es: '{{name}} ya no es parte del personal' },
+    removed: { en: '{{name}} is no longer staff.', es: '{{name}} ya no es parte del personal.' },
   },
   log: {
     title: { en: 'Action log', es: 'Registro de acciones' },
@@ -41,7 +41,6 @@ export const staff = defineStrings({
       es: 'Aquí verás las decisiones, entradas, salidas y cambios, con quién los hizo y cuándo.',
     },
     operator: { en: 'Server operator', es: 'Operador del servidor' },
-    deletedAccount: { en: 'Deleted account', es: 'Cuenta eliminada' },
   },
   actions: {
     request_approved: { en: 'Request approved', es: 'Solicitud aprobada' },

@@ -11,7 +11,7 @@ export const staffTerminals = defineStrings({
   editor: {
     newTitle: { en: 'New terminal', es: 'Nueva terminal' },
     editTitle: { en: 'Edit terminal', es: 'Editar terminal' },
-    saved: { en: 'Terminal saved', es: 'Terminal guardada' },
+    saved: { en: 'Terminal saved.', es: 'Terminal guardada.' },
     name: { en: 'Name', es: 'Nombre' },
     code: { en: 'Code (optional)', es: 'Código (opcional)' },
     codeHint: {
@@ -50,8 +50,8 @@ export const staffTerminals = defineStrings({
     post: { en: 'Post notice', es: 'Publicar aviso' },
     edit: { en: 'Edit notice', es: 'Editar aviso' },
     clear: { en: 'Clear notice', es: 'Quitar aviso' },
-    posted: { en: 'Notice posted', es: 'Aviso publicado' },
-    cleared: { en: 'Notice cleared', es: 'Aviso quitado' },
+    posted: { en: 'Notice posted.', es: 'Aviso publicado.' },
+    cleared: { en: 'Notice cleared.', es: 'Aviso quitado.' },
     text: { en: 'Message', es: 'Mensaje en inglés' },
     textEs: { en: 'Message in Spanish (optional)', es: 'Mensaje en español (opcional)' },
     status: { en: 'Status during gate hours', es: 'Estado durante el horario de entrada' },

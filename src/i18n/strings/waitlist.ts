@@ -22,7 +22,6 @@ export const waitlist = defineStrings({
       en: "When a zone is full, join its waitlist and we'll tell you as soon as a space opens.",
       es: 'Si una zona está llena, únete a su lista de espera y te avisaremos cuando se libere un espacio.',
     },
-    action: { en: 'Find parking', es: 'Buscar espacio' },
   },
   offer: {
     held: { en: 'A space is held for you', es: 'Espacio apartado' },

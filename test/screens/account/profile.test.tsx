@@ -37,7 +37,7 @@ test('an account without a phone or company can save its name', async () => {
   await fillFields({ 'Full name': 'Ana Ruiz Soto' });
   await pressTopButton('Save');
 
-  await screen.findByText('Profile saved');
+  await screen.findByText('Profile saved.');
   expect(getRequestBodies('updateProfile')).toMatchObject([{ name: 'Ana Ruiz Soto' }]);
 });
 

@@ -55,7 +55,7 @@ test('the sheet is empty again after a truck is added', async () => {
   await pressButton('Add truck');
   await typeText('Truck plate', '7NEW');
   await pressButton('Save');
-  await screen.findByText('7NEW saved');
+  await screen.findByText('7NEW saved.');
 
   await pressButton('Add truck');
 
@@ -70,7 +70,7 @@ test("renaming a driver keeps the driver's phone number", async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('José A. Peña saved');
+  await screen.findByText('José A. Peña saved.');
   expect(mockApi.getRequests('updateRosterDriver')).toMatchObject([
     { params: { id: ROSTER.drivers[1].id }, body: { name: 'José A. Peña', phone: '+13105550123' } },
   ]);
@@ -84,7 +84,7 @@ test('a truck is removed only after confirmation', async () => {
 
   await pressButton('Remove');
 
-  expect(await screen.findByText('9G41027 removed')).toBeOnTheScreen();
+  expect(await screen.findByText('9G41027 removed.')).toBeOnTheScreen();
 });
 
 test('the call button dials the driver', async () => {

@@ -15,7 +15,7 @@ describe('the terminal editor', () => {
 
   async function getSavedBody() {
     await pressButton('Save');
-    await screen.findByText('Terminal saved');
+    await screen.findByText('Terminal saved.');
     return mockApi.getRequests('updateTerminal')[0].body;
   }
 
@@ -63,7 +63,7 @@ describe('the notice editor', () => {
 
     await pressButton('Post notice');
 
-    await screen.findByText('Notice posted');
+    await screen.findByText('Notice posted.');
     expect(mockApi.getRequests('postTerminalNotice')[0].body.expiresAt).toBe(
       toJuneInstant('14:00'),
     );

@@ -15,7 +15,7 @@ test('makes another method the default', async () => {
 
   await pressButton('Make default: ACH •••• 6789');
 
-  expect(await screen.findByText('ACH •••• 6789 is now your default')).toBeOnTheScreen();
+  expect(await screen.findByText('ACH •••• 6789 is now your default.')).toBeOnTheScreen();
   expect(mockApi.getRequests('setDefaultPaymentMethod')[0].params.id).toBe(SAVED_BANK_ACCOUNT.id);
 });
 

@@ -81,7 +81,7 @@ export function BookingAlerts({ booking, pendingExtension, now }: BookingAlertsP
           tone="neutral"
           message={t('bookingAlerts.isExtension')}
           action={{
-            label: t('bookingAlerts.viewBooking'),
+            label: t('common.viewBooking'),
             onPress: () => openBooking(extendsBookingId),
           }}
         />

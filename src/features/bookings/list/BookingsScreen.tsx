@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BOOKING_TABS, type BookingTab } from '@/contract/bookings';
 import { useListBookingsInfiniteQuery } from '@/src/api/bookings';
 import {
@@ -9,10 +8,11 @@ import {
   PortTimeNote,
   QueryList,
   Screen,
-  SearchField,
+  SearchBar,
   UnderlineTabs,
 } from '@/src/components/common';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useFindParkingAction } from '@/src/hooks/useFindParkingAction';
 import { usePolling } from '@/src/hooks/usePolling';
 import { useServerNow } from '@/src/hooks/useServerNow';
 import { useUser } from '@/src/navigation/AccessGate';
@@ -39,6 +39,7 @@ function useSelectedTab({ route, navigation }: ScreenProps<'Bookings'>): Booking
 export function BookingsScreen(props: ScreenProps<'Bookings'>) {
   const { navigation } = props;
   const { t } = useTranslation();
+  const findParkingAction = useFindParkingAction();
   const now = useServerNow();
   const isDispatcher = useUser().role === 'dispatcher';
   const tab = useSelectedTab(props);
@@ -58,25 +59,19 @@ export function BookingsScreen(props: ScreenProps<'Bookings'>) {
       icon="calendar-outline"
       title={t('bookings.empty.title')}
       description={t(`bookings.empty.${tab}`)}
-      action={{
-        icon: 'search-outline',
-        label: t('bookings.empty.action'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Parking' }),
-      }}
+      action={{ ...findParkingAction, label: t('bookings.empty.action') }}
     />
   );
 
   return (
     <Screen title={t('bookings.title')} fetchedAt={query.fulfilledTimeStamp}>
       {isDispatcher && (
-        <View className="px-4 pb-1 pt-3">
-          <SearchField
-            label={t('bookings.search.label')}
-            placeholder={t('bookings.search.placeholder')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-        </View>
+        <SearchBar
+          label={t('bookings.search.label')}
+          placeholder={t('bookings.search.placeholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       )}
       {search === '' && (
         <UnderlineTabs

@@ -105,9 +105,9 @@ export function Pass({ booking, now }: PassProps) {
           {loadText ? <AppText color="label">{loadText}</AppText> : null}
         </View>
         <View className="flex-row items-center gap-2">
-          <PassTime label={t('bookings.pass.from')} at={booking.start} className="items-start" />
+          <PassTime label={t('parking.stay.arrive')} at={booking.start} className="items-start" />
           <Icon name="arrow-forward" color="hint" />
-          <PassTime label={t('bookings.pass.until')} at={booking.end} className="items-end" />
+          <PassTime label={t('parking.stay.depart')} at={booking.end} className="items-end" />
         </View>
         {booking.recurrence && (
           <View className="flex-row items-center gap-2">

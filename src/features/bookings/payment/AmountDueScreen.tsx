@@ -61,7 +61,7 @@ function AmountDueForm({ booking, onDone }: { booking: Booking; onDone: () => vo
               <EmptyState
                 icon="checkmark-circle-outline"
                 title={t('errors.nothing_owed')}
-                action={{ label: t('bookingAlerts.viewBooking'), onPress: onDone }}
+                action={{ label: t('common.viewBooking'), onPress: onDone }}
               />
             ) : (
               <>

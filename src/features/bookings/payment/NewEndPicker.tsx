@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, ChoiceChips, DateField, TimeField } from '@/src/components/common';
+import { Banner, ChoiceChips, ControlRow, DateField, TimeField } from '@/src/components/common';
 import { EXTRA_HOUR_CHOICES, type NewEnd } from './useNewEnd';
 
 export function NewEndPicker({ newEnd }: { newEnd: NewEnd }) {
@@ -18,21 +17,19 @@ export function NewEndPicker({ newEnd }: { newEnd: NewEnd }) {
         onChange={newEnd.setChoice}
       />
       {newEnd.choice === 'custom' && (
-        <View className="flex-row gap-3">
+        <ControlRow>
           <DateField
-            label={t('extension.endDate')}
-            className="flex-[3]"
+            label={t('parking.stay.endDate')}
             minDate={newEnd.minDate}
             value={newEnd.date}
             onChange={newEnd.setDate}
           />
           <TimeField
-            label={t('extension.endTime')}
-            className="flex-[2]"
+            label={t('parking.stay.endTime')}
             value={newEnd.time}
             onChange={newEnd.setTime}
           />
-        </View>
+        </ControlRow>
       )}
       {newEnd.errorCode && <Banner tone="danger" message={t(`fieldErrors.${newEnd.errorCode}`)} />}
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Approval } from '@/contract/lot';
 import { HOUR_MS } from '@/contract/rules/portTime';
-import { AppText, Badge, Button, Card, DetailRow } from '@/src/components/common';
+import { AppText, Badge, Button, Card, ControlRow, DetailRow } from '@/src/components/common';
 import { useBookingText } from '@/src/features/bookings';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useIsOffline } from '@/src/hooks/useIsOffline';
@@ -64,13 +64,12 @@ export function ApprovalCard({ approval, now, onReject }: ApprovalCardProps) {
   const { bookingId, user, orderNo, plates } = approval;
 
   const decisionButtons = (
-    <View className="flex-row gap-3">
+    <ControlRow>
       <Button
         variant="danger"
         label={t('approvals.reject')}
         accessibilityLabel={`${t('approvals.reject')}, ${user.name}, ${orderNo}`}
         isDisabled={isOffline || isApproving}
-        className="flex-1"
         onPress={onReject}
       />
       <Button
@@ -78,10 +77,9 @@ export function ApprovalCard({ approval, now, onReject }: ApprovalCardProps) {
         accessibilityLabel={`${t('approvals.approve')}, ${user.name}, ${orderNo}`}
         isDisabled={isOffline}
         isLoading={isApproving}
-        className="flex-1"
         onPress={approveRequest}
       />
-    </View>
+    </ControlRow>
   );
 
   return (

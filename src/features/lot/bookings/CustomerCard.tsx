@@ -2,27 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StaffBooking } from '@/contract/lot';
 import { AppText, Button, Card } from '@/src/components/common';
-import { useDevice } from '@/src/device/DeviceContext';
-import { formatPhone } from '@/src/features/fleet';
-import { useToast } from '@/src/providers/ToastProvider';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
+import { formatPhone } from '@/src/i18n/formatPhone';
 
 /** A deleted account has no name, company or phone. */
 export function CustomerCard({ user: { name, company, phone } }: Pick<StaffBooking, 'user'>) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const { showToast } = useToast();
-
-  function callCustomer() {
-    return device
-      .openUrl(`tel:${phone}`)
-      .catch(() => showToast(t('bookings.pass.appNotOpened'), 'danger'));
-  }
+  const { callPhone } = useExternalApps();
 
   return (
     <Card>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <AppText variant="row">{name || t('lot.booking.deletedAccount')}</AppText>
+          <AppText variant="row">{name || t('common.deletedAccount')}</AppText>
           {company ? <AppText color="secondary">{company}</AppText> : null}
           {phone ? (
             <AppText selectable color="secondary">
@@ -35,7 +27,7 @@ export function CustomerCard({ user: { name, company, phone } }: Pick<StaffBooki
             variant="tinted"
             icon="call-outline"
             label={t('lot.booking.call')}
-            onPress={callCustomer}
+            onPress={() => callPhone(phone)}
           />
         ) : null}
       </View>

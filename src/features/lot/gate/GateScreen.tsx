@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { GATE_LISTS, lotEndpoints, type GateList } from '@/contract/lot';
 import { useListGateBookingsInfiniteQuery } from '@/src/api/lot';
 import {
@@ -8,7 +7,7 @@ import {
   PortTimeNote,
   QueryList,
   Screen,
-  SearchField,
+  SearchBar,
   UnderlineTabs,
 } from '@/src/components/common';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
@@ -47,15 +46,13 @@ export function GateScreen() {
 
   return (
     <Screen title={t('gate.title')} fetchedAt={query.fulfilledTimeStamp}>
-      <View className="px-4 pb-1 pt-3">
-        <SearchField
-          label={t('gate.search')}
-          autoCapitalize="characters"
-          maxLength={MAX_SEARCH_LENGTH}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      </View>
+      <SearchBar
+        label={t('gate.search')}
+        autoCapitalize="characters"
+        maxLength={MAX_SEARCH_LENGTH}
+        value={searchText}
+        onChange={setSearchText}
+      />
       {search ? (
         <GateLookup key={search} search={search} />
       ) : (

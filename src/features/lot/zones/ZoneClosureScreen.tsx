@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { dateSchema } from '@/contract/primitives';
 import {
@@ -14,6 +13,7 @@ import { closureInputSchema, type Zone } from '@/contract/zones';
 import { useCreateClosureMutation, useGetZoneQuery } from '@/src/api/zones';
 import {
   AppText,
+  ControlRow,
   FormDateField,
   FormScroll,
   FormTextField,
@@ -86,21 +86,19 @@ function ClosureForm({ zone }: { zone: Zone }) {
           hint={t('staffZones.closures.spacesHint', { totalSpaces: zone.totalSpaces })}
         />
         {(['start', 'end'] as const).map((boundary) => (
-          <View key={boundary} className="flex-row gap-3">
+          <ControlRow key={boundary}>
             <FormDateField
               control={control}
               name={`${boundary}Date`}
-              label={t(`staffZones.closures.${boundary}Date`)}
+              label={t(`parking.stay.${boundary}Date`)}
               minDate={today}
-              className="flex-[3]"
             />
             <FormTimeField
               control={control}
               name={`${boundary}Time`}
-              label={t(`staffZones.closures.${boundary}Time`)}
-              className="flex-[2]"
+              label={t(`parking.stay.${boundary}Time`)}
             />
-          </View>
+          </ControlRow>
         ))}
         <PortTimeNote />
         <FormTextField

@@ -9,6 +9,7 @@ import { useTheme } from '@/src/providers/ThemeProvider';
 import { getAvailability, type Availability } from '../availability';
 import type { CurrentSearch } from '../useParkingSearch';
 import { getZoneOverlays } from '../zoneOverlays';
+import { listNearbyCoordinates } from './listNearbyCoordinates';
 import { ZoneCard } from './ZoneCard';
 
 const CARD_GAP = 8;
@@ -32,6 +33,8 @@ export function ResultsMap({ zones, search: { stay, now } }: ResultsMapProps) {
   const { colors } = useTheme();
   const listRef = useRef<FlatList<ZoneResult>>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
+  // Overscroll, or a search with fewer results, puts the index out of range.
+  const selectedZone = zones[Math.max(0, Math.min(selectedIndex, zones.length - 1))];
   const listWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
   const itemWidth = listWidth - GUTTER - NEXT_CARD_VISIBLE_WIDTH;
 
@@ -42,20 +45,19 @@ export function ResultsMap({ zones, search: { stay, now } }: ResultsMapProps) {
 
   const overlays = zones.map((zone, index) => {
     const color =
-      index === selectedIndex ? 'primary' : PIN_COLORS[getAvailability(zone, stay.start, now)];
+      zone === selectedZone ? 'primary' : PIN_COLORS[getAvailability(zone, stay.start, now)];
     const { pin, polygons } = getZoneOverlays(zone, colors[color]);
     return { pin: { ...pin, onPress: () => selectZone(index) }, polygons };
   });
-  const pins = overlays.map(({ pin }) => pin);
 
   return (
     <View className="grow gap-3">
       <PortMap
         className="min-h-48 grow"
         label={t('parking.mapLabel')}
-        pins={pins}
+        pins={overlays.map(({ pin }) => pin)}
         polygons={overlays.flatMap(({ polygons }) => polygons)}
-        fitTo={pins.map(({ coordinate }) => coordinate)}
+        fitTo={selectedZone && listNearbyCoordinates(zones, selectedZone)}
       />
       <FlatList
         ref={listRef}

@@ -46,8 +46,8 @@ export function ZoneCard({ zone, availability, isCompact = false }: ZoneCardProp
   return (
     <Card testID="zone-card" onPress={() => navigation.navigate('ZoneDetail', { zoneId: zone.id })}>
       <View className="flex-row flex-wrap items-start gap-x-3">
-        <View className="min-w-32 flex-1 gap-0.5">
-          <AppText variant="title" numberOfLines={isCompact ? 1 : undefined}>
+        <View className="min-w-40 flex-1 gap-0.5">
+          <AppText variant="title" numberOfLines={isCompact ? 2 : undefined}>
             {zone.name}
           </AppText>
           <AppText variant="caption" color="secondary">
@@ -57,7 +57,7 @@ export function ZoneCard({ zone, availability, isCompact = false }: ZoneCardProp
             })}
           </AppText>
         </View>
-        <View className="items-end">
+        <View className="ml-auto items-end">
           <AppText variant="heading" color={availability === 'free' ? 'foreground' : 'secondary'}>
             {formatCents(zone.quote.totalCents)}
           </AppText>

@@ -7,6 +7,7 @@ import {
   AppText,
   Button,
   ChoiceChips,
+  ControlRow,
   DateField,
   PortTimeNote,
   SegmentedControl,
@@ -81,9 +82,8 @@ export function StayEditor({ stay, preset, onChange }: StayEditorProps) {
         value={fields.kind}
         onChange={(kind) => setDraft(changeKind(fields, kind))}
       />
-      <View className="flex-row gap-3">
+      <ControlRow>
         <DateField
-          className="flex-1"
           label={t(fields.kind === 'single' ? 'parking.stay.date' : 'parking.stay.startDate')}
           value={fields.date}
           minDate={today}
@@ -93,7 +93,6 @@ export function StayEditor({ stay, preset, onChange }: StayEditorProps) {
         />
         {fields.kind !== 'single' && (
           <DateField
-            className="flex-1"
             label={t(fields.kind === 'range' ? 'parking.stay.endDate' : 'parking.stay.until')}
             value={fields.lastDate}
             minDate={fields.date}
@@ -101,24 +100,22 @@ export function StayEditor({ stay, preset, onChange }: StayEditorProps) {
             onChange={(lastDate) => setDraft({ ...fields, lastDate })}
           />
         )}
-      </View>
-      <View className="flex-row gap-3">
+      </ControlRow>
+      <ControlRow>
         <TimeField
-          className="flex-1"
           label={t('parking.stay.startTime')}
           value={fields.startTime}
           error={getErrorText('startTime')}
           onChange={(startTime) => setDraft({ ...fields, startTime })}
         />
         <TimeField
-          className="flex-1"
           label={t('parking.stay.endTime')}
           value={fields.endTime}
           hint={endsNextDay(fields) ? t('parking.stay.nextDay') : undefined}
           error={getErrorText('endTime')}
           onChange={(endTime) => setDraft({ ...fields, endTime })}
         />
-      </View>
+      </ControlRow>
       <PortTimeNote at={draftStay.start} />
       <View className="gap-2">
         {!errors && <StayLength stay={draftStay} />}

@@ -10,7 +10,7 @@ import { planStays, type StayPlan } from '@/contract/rules/series';
 import type { StayParams } from '@/src/navigation/routes';
 
 export const STAY_KINDS = ['single', 'range', 'daily', 'weekly'] as const;
-export type StayKind = (typeof STAY_KINDS)[number];
+type StayKind = (typeof STAY_KINDS)[number];
 
 /** A stay as the editor shows it, in port dates and times. */
 export interface StayFields {
@@ -22,7 +22,7 @@ export interface StayFields {
   endTime: string;
 }
 
-export type StayFieldErrors = Partial<Record<keyof StayFields, FieldErrorCode>>;
+type StayFieldErrors = Partial<Record<keyof StayFields, FieldErrorCode>>;
 
 const DEFAULT_SPAN_DAYS: Record<StayKind, number> = { single: 0, range: 2, daily: 4, weekly: 21 };
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '@/contract/geometry';
-import { AppText, Button, FormTextField, Sheet } from '@/src/components/common';
+import { AppText, Button, ControlRow, FormTextField, Sheet } from '@/src/components/common';
 import type { Coordinate } from '@/src/device/types';
 import { usePort } from '@/src/hooks/usePort';
 import { useSettings } from '@/src/hooks/useSettings';
@@ -43,7 +42,7 @@ export function RectangleSheet({ isOpen, onClose, onDraw }: RectangleSheetProps)
   return (
     <Sheet title={t('zoneEditor.rectangle.title')} isOpen={isOpen} onClose={onClose}>
       <AppText color="label">{t('zoneEditor.rectangle.intro')}</AppText>
-      <View className="flex-row gap-3">
+      <ControlRow>
         {(['lat', 'lon'] as const).map((name) => (
           <FormTextField
             key={name}
@@ -54,11 +53,10 @@ export function RectangleSheet({ isOpen, onClose, onDraw }: RectangleSheetProps)
             // The decimal keypad has no minus sign.
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}
-            className="flex-1"
           />
         ))}
-      </View>
-      <View className="flex-row gap-3">
+      </ControlRow>
+      <ControlRow>
         {(['eastWest', 'northSouth'] as const).map((name) => (
           <FormTextField
             key={name}
@@ -66,10 +64,9 @@ export function RectangleSheet({ isOpen, onClose, onDraw }: RectangleSheetProps)
             name={name}
             kind="integer"
             label={t(`zoneEditor.rectangle.${name}`, { unit: unit.symbol })}
-            className="flex-1"
           />
         ))}
-      </View>
+      </ControlRow>
       <Button label={t('zoneEditor.rectangle.submit')} onPress={submit} />
     </Sheet>
   );

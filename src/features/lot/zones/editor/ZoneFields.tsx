@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AMENITIES, ZONE_MODES } from '@/contract/zones';
 import {
   AppText,
   Banner,
+  ControlRow,
   FormChoiceChips,
   FormMultiChoiceChips,
   FormTextField,
@@ -52,22 +52,20 @@ export function TermFields({ control }: FieldsProps) {
       <AppText variant="caption" color="secondary" className="-mt-2">
         {t('zoneEditor.termsNote')}
       </AppText>
-      <View className="flex-row gap-3">
+      <ControlRow>
         <FormTextField
           control={control}
           name="hourlyRateCents"
           kind="decimal"
           label={t('zoneEditor.hourlyRate')}
-          className="flex-1"
         />
         <FormTextField
           control={control}
           name="dailyCapCents"
           kind="decimal"
           label={t('zoneEditor.dailyCap')}
-          className="flex-1"
         />
-      </View>
+      </ControlRow>
       <FormChoiceChips
         control={control}
         name="mode"
