@@ -1,9 +1,8 @@
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { DEMO_LOGINS } from '@/dev/demo/logins';
 import { listDemoOrders } from '@/dev/demo/parking/orders';
 import { seedParking } from '@/dev/demo/parking/seedParking';
 import { DEMO_ZONES } from '@/dev/demo/parking/zones';
-import { createApiClient } from '@/test/support/apiClient';
+import { signInDemoUser } from '@/test/support/demoLogins';
 import { parsePortTime, PORT_TIME_ZONE, postCheckout, TEST_NOW } from '@/test/support/parking';
 import { startTestServer } from '@/test/support/testServer';
 
@@ -13,12 +12,6 @@ const TONIGHT = {
   end: parsePortTime('2027-06-01 06:00'),
 };
 const ORDER_COUNT = listDemoOrders(new Date(TEST_NOW), PORT_TIME_ZONE).length;
-
-async function signIn(server, role) {
-  const { email, password } = DEMO_LOGINS.find((login) => login.role === role);
-  const { body } = await server.guest.post('/auth/sign-in', { email, password });
-  return { ...createApiClient(server.url, body.token), user: body.user };
-}
 
 async function startServerForTest(now = TEST_NOW) {
   const server = await startTestServer({ now });
@@ -59,14 +52,14 @@ describe('after two concurrent seeds', () => {
   test.each(['active', 'upcoming', 'past', 'requests'])(
     'the driver has bookings under %s',
     async (tab) => {
-      const driver = await signIn(server, 'driver');
+      const driver = await signInDemoUser(server, 'driver');
 
       expect((await driver.get('/bookings', { tab })).body.items).not.toEqual([]);
     },
   );
 
   test('the dispatcher is on the waitlist', async () => {
-    const dispatcher = await signIn(server, 'dispatcher');
+    const dispatcher = await signInDemoUser(server, 'dispatcher');
 
     expect((await dispatcher.get('/waitlist')).body.items).toMatchObject([{ status: 'waiting' }]);
   });
@@ -75,13 +68,13 @@ describe('after two concurrent seeds', () => {
     ['/gate/bookings', { list: 'overstaying' }],
     ['/staff/owed', {}],
   ])('staff find one booking in %s %o', async (path, query) => {
-    const staff = await signIn(server, 'staff');
+    const staff = await signInDemoUser(server, 'staff');
 
     expect((await staff.get(path, query)).body.items).toHaveLength(1);
   });
 
   test("the driver's default plate is free tonight", async () => {
-    const driver = await signIn(server, 'driver');
+    const driver = await signInDemoUser(server, 'driver');
     const { body } = await driver.get('/zones', TONIGHT);
     const fullZone = body.items.find(({ freeSpaces }) => freeSpaces === 0);
 
