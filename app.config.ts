@@ -36,6 +36,12 @@ export default {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The offline cache holds bookings and contact details.
     allowBackup: false,
+    // Expo's template requests these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
