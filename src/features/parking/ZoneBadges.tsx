@@ -2,9 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ZoneMode, ZoneResult } from '@/contract/zones';
 import { Badge } from '@/src/components/common';
+import type { Coordinate } from '@/src/device/types';
+import { useFormat } from '@/src/hooks/useFormat';
+import { usePort } from '@/src/hooks/usePort';
 import type { Availability } from './availability';
+import { getDistanceKm, NEARBY_RADIUS_KM } from './distance';
 
 const LOW_SPACE_COUNT = 3;
+
+/** Results are ordered by price, so a zone far from the port says so. */
+function DistanceBadge({ zone }: { zone: Coordinate }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const distanceKm = getDistanceKm(usePort(), zone);
+  if (distanceKm <= NEARBY_RADIUS_KM) return null;
+  const label = t('parking.distance', { distance: formatDistance(distanceKm) });
+  return <Badge tone="warning" icon="navigate-outline" label={label} />;
+}
 
 interface ZoneBadgesProps {
   zone: ZoneResult;
@@ -51,6 +65,7 @@ export function ZoneBadges({ zone, availability }: ZoneBadgesProps) {
     <View className="flex-row flex-wrap gap-1.5">
       <AvailabilityBadge zone={zone} availability={availability} />
       <ModeBadge mode={zone.mode} />
+      <DistanceBadge zone={zone} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 export { PayButton } from './attempts/PayButton';
-export { usePaymentAttempt, type PaymentAttempt } from './attempts/usePaymentAttempt';
+export { usePaymentAttempt } from './attempts/usePaymentAttempt';
 export { usePaymentRecovery } from './attempts/usePaymentRecovery';
 export { PaymentHistoryScreen } from './history/PaymentHistoryScreen';
 export { PaymentStatusBadge } from './history/PaymentStatusBadge';
@@ -8,5 +8,5 @@ export { formatMethodName } from './methodDisplay';
 export { AddPaymentMethodScreen } from './methods/AddPaymentMethodScreen';
 export { PaymentMethodsScreen } from './methods/PaymentMethodsScreen';
 export { PaymentMethodPicker } from './picker/PaymentMethodPicker';
-export { usePaymentSelection, type PaymentSelection } from './picker/usePaymentSelection';
+export { usePaymentSelection } from './picker/usePaymentSelection';
 export { StatementScreen } from './statement/StatementScreen';

@@ -59,6 +59,7 @@ export const parking = defineStrings({
   },
   mapLabel: { en: 'Map of parking zones', es: 'Mapa de zonas de estacionamiento' },
   rates: { en: '{{hourly}}/h · {{daily}}/day', es: '{{hourly}}/h · {{daily}}/día' },
+  distance: { en: '{{distance}} from the port', es: 'A {{distance}} del puerto' },
   withTax: { en: 'with tax', es: 'con impuesto' },
   modes: {
     instant: { en: 'Instant', es: 'Inmediata' },

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { PORT } from '@/test/mock/replies/port';
 import { ZONE, ZONE_RESULT } from '@/test/mock/replies/zones';
 import { DRIVER } from '@/test/mock/users';
 import { mockApi, renderApp } from '../support';
@@ -25,6 +26,14 @@ test("searches for tonight with the user's default equipment", async () => {
     equipment: 'bobtail',
     power: 'none',
   });
+});
+
+test('says how far away a distant zone is', async () => {
+  const zone = { ...ZONE_RESULT, lat: PORT.lat + 1, lon: PORT.lon };
+  mockApi.setReply('searchZones', { items: [zone] });
+  await renderApp({ path });
+
+  expect(await screen.findByText('69.1 mi from the port')).toBeOnTheScreen();
 });
 
 test('retries a search that failed', async () => {

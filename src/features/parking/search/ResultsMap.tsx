@@ -7,9 +7,9 @@ import type { ColorName } from '@/src/constants/colors';
 import { CONTENT_MAX_WIDTH, GUTTER } from '@/src/constants/layout';
 import { useTheme } from '@/src/providers/ThemeProvider';
 import { getAvailability, type Availability } from '../availability';
+import { listNearbyCoordinates } from '../distance';
 import type { CurrentSearch } from '../useParkingSearch';
 import { getZoneOverlays } from '../zoneOverlays';
-import { listNearbyCoordinates } from './listNearbyCoordinates';
 import { ZoneCard } from './ZoneCard';
 
 const CARD_GAP = 8;
