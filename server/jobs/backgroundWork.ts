@@ -33,6 +33,11 @@ async function repeatTasks(
 export function startBackgroundWork(context: ServerContext): BackgroundWork {
   const controller = new AbortController();
   const { signal } = controller;
+  // The queue records a job's result without handling a failure, so a database outage would end
+  // the process. Such a job stays locked until `unlockAbandonedJobs` frees it.
+  const logRejection = (error: unknown) => context.logger.error({ error }, 'Unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+
   const runJobs = () => runJobWorker(context, signal);
   const loops = [
     repeatTasks(context, [runJobs], WORKER_RESTART_DELAY_MS, signal),
@@ -44,6 +49,7 @@ export function startBackgroundWork(context: ServerContext): BackgroundWork {
     async stop() {
       controller.abort();
       await Promise.all(loops);
+      process.off('unhandledRejection', logRejection);
     },
   };
 }

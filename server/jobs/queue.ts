@@ -25,8 +25,6 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
   return {
     noHandleSignals: true,
     parsedCronItems: [],
-    // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (_level, message) => context.logger.debug(message)),
     taskList: Object.fromEntries(
       jobHandlers.map((handler) => [handler.name, createTask(context, handler)]),
@@ -53,6 +51,8 @@ export async function runJobWorker(context: ServerContext, signal: AbortSignal):
     if (signal.aborted) stopRunner();
     signal.addEventListener('abort', stopRunner);
     await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+    // The runner does not wait for its last results to be recorded. This queues behind them.
+    await pgPool.query('select');
   } finally {
     await pgPool.end();
   }
