@@ -1,5 +1,4 @@
 import { execFile } from 'node:child_process';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import express from 'express';
@@ -7,11 +6,9 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '@/dev/expoServer';
 import { startListening } from '@/server/http/listen';
 
 async function exportWebApp(): Promise<string> {
-  // By default Metro uses a single worker on two cores.
-  const speedOptions = ['--no-minify', '--max-workers', String(availableParallelism())];
   await promisify(execFile)(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', '--platform', 'web', ...speedOptions, 'dev/web'],
+    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', 'dev/web'],
     { env: EXPO_ENVIRONMENT },
   );
   return 'dev/web/dist';
