@@ -23,7 +23,7 @@ test('a parked driver pays for two more hours and keeps the space', async ({
   await expectAccessible(page);
   await clickButton(page, 'Pay $11.02 and extend');
 
-  await expect(getPass(page)).toContainText(/Space1.*Until13:00/);
+  await expect(getPass(page)).toContainText(/Space1.*Depart13:00/);
   const amounts = (await server.processor.listBookEntries()).map(({ amountCents }) => amountCents);
   expect(amounts.toSorted()).toEqual([1102, STAY_TOTAL_CENTS, STAY_TOTAL_CENTS]);
 });
@@ -37,7 +37,7 @@ test('an extension under the daily cap needs no payment', async ({ app, page, se
   await expect(page.getByTestId('extension-price')).toContainText('5 h 30 min more$0.00');
   await clickButton(page, 'Confirm extension');
 
-  await expect(getPass(page)).toContainText('Until21:30');
+  await expect(getPass(page)).toContainText('Depart21:30');
   expect(await server.processor.listBookEntries()).toHaveLength(1);
 });
 
@@ -54,12 +54,12 @@ test('an extension in an approval zone is a request that can be withdrawn', asyn
   await fillCard(page);
   await clickButton(page, 'Request extension');
   await clickButton(page, 'View request');
-  await expect(getPass(page)).toContainText(/Pending approval.*From11:00.*Until12:00/);
+  await expect(getPass(page)).toContainText(/Pending approval.*Arrive11:00.*Depart12:00/);
   await clickButton(page, 'Withdraw request');
   await clickButton(page, 'Withdraw this stay');
   await expect(getPass(page)).toContainText('Cancelled');
   await clickButton(page, 'Back');
 
-  await expect(getPass(page)).toContainText(/Confirmed.*Until11:00/);
+  await expect(getPass(page)).toContainText(/Confirmed.*Depart11:00/);
   await expect(page.getByRole('button', { name: 'Extend stay' })).toBeEnabled();
 });
