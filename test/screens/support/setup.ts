@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { persistStore } from 'redux-persist';
 import { mockApi } from './mockApi';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -23,6 +24,10 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
+jest.mock('redux-persist', () => {
+  const actual = jest.requireActual('redux-persist');
+  return { ...actual, persistStore: jest.fn(actual.persistStore) };
+});
 
 // React's development build captures a stack trace for each element. Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
@@ -41,6 +46,15 @@ afterAll(() => mockApi.stop());
 beforeEach(async () => {
   mockApi.reset();
   await AsyncStorage.clear();
+});
+
+// An unmounted app's store still gets late replies, and would write them into the next test's storage.
+afterEach(async () => {
+  for (const { value: persistor } of jest.mocked(persistStore).mock.results) {
+    persistor.pause();
+    await persistor.flush();
+  }
+  jest.mocked(persistStore).mockClear();
 });
 
 afterEach(() => {
