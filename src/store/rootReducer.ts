@@ -4,6 +4,7 @@ import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { baseApi } from '@/src/api/baseApi';
 import { connectivitySlice } from './connectivitySlice';
+import { lastOrderSlice } from './lastOrderSlice';
 import { toPersistedQueries, type Queries } from './offlineCache';
 import { parkingSearchSlice } from './parkingSearchSlice';
 import { paymentAttemptsSlice } from './paymentAttemptsSlice';
@@ -38,6 +39,7 @@ const apiReducer = persistReducer(
 const combinedReducer = combineReducers({
   api: apiReducer,
   connectivity: connectivitySlice.reducer,
+  lastOrder: lastOrderSlice.reducer,
   parkingSearch: parkingSearchSlice.reducer,
   paymentAttempts: paymentAttemptsSlice.reducer,
   serverClock: serverClockSlice.reducer,

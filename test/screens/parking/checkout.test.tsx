@@ -13,6 +13,16 @@ async function pressPay() {
   await fireEventAsync.press(screen.getByText('Pay $16.54'));
 }
 
+test('shows the pass when the signal drops right after paying', async () => {
+  mockApi.holdReplies('getBooking');
+  mockApi.holdReplies('listBookings');
+  await renderCheckout();
+
+  await pressPay();
+
+  expect(await screen.findByText('Directions')).toBeOnTheScreen();
+});
+
 test('offers the waitlist when the space was just taken', async () => {
   mockApi.setError('createBookings', 'zone_full', { details: { fullDates: ['2027-06-01'] } });
   await renderCheckout();

@@ -33,13 +33,17 @@ function selectListedCopy(state: RootState, bookingId: string): BookingCopy {
 }
 
 /**
- * `booking` is the newest copy on the device, from the detail or from a dashboard list. A list
- * has it when the detail was never opened, and has the space number when the detail predates it.
+ * `booking` is the newest copy on the device: from the detail, a dashboard list or the reply to a
+ * payment. A list has it when the detail was never opened, and has the space number when the
+ * detail predates it.
  */
 export function useBooking(bookingId: string) {
   const query = useGetBookingQuery({ params: { id: bookingId } });
   const listedCopy = useAppSelector((state) => selectListedCopy(state, bookingId), shallowEqual);
+  const paidCopy = useAppSelector(({ lastOrder }) =>
+    lastOrder.booking?.id === bookingId ? lastOrder : undefined,
+  );
   const detail = getVisibleData(query);
   const detailCopy = { booking: detail, fetchedAt: query.fulfilledTimeStamp };
-  return { ...findNewestCopy([detailCopy, listedCopy]), detail, query };
+  return { ...findNewestCopy([detailCopy, listedCopy, paidCopy ?? {}]), detail, query };
 }

@@ -6,6 +6,7 @@ import { BOOKING_CHANGE_TAGS } from '@/src/api/bookings';
 import { callEndpoint } from '@/src/api/client';
 import { isConnectionError, toApiError, type ApiErrorCode } from '@/src/api/errors';
 import { flushStore, type AppThunk } from '@/src/store/createStore';
+import { orderPaid } from '@/src/store/lastOrderSlice';
 import {
   attemptEnded,
   attemptStarted,
@@ -39,6 +40,9 @@ function reportOutcome(
     // The user signed out in the meantime.
     if (selectAttempt(getState(), scope)?.key !== key) return;
     dispatch(keepKey ? attemptStatusChanged({ key, status: 'unreceived' }) : attemptEnded({ key }));
+    if ('result' in outcome) {
+      dispatch(orderPaid({ booking: outcome.result.bookings[0], fetchedAt: Date.now() }));
+    }
     dispatch(invalidateTags([...BOOKING_CHANGE_TAGS, 'PaymentMethods']));
     emitOutcome(scope, outcome);
   };
