@@ -5,13 +5,25 @@ import express from 'express';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '@/dev/expoServer';
 import { startListening } from '@/server/http/listen';
 
+// Expo resolves its default output against the working directory, not the project.
+const EXPORT_DIRECTORY = path.resolve('dev/web/dist');
+
 async function exportWebApp(): Promise<string> {
   await promisify(execFile)(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', 'dev/web'],
+    [
+      EXPO_CLI_PATH,
+      'export',
+      '--platform',
+      'web',
+      '--no-minify',
+      '--output-dir',
+      EXPORT_DIRECTORY,
+      'dev/web',
+    ],
     { env: EXPO_ENVIRONMENT },
   );
-  return 'dev/web/dist';
+  return EXPORT_DIRECTORY;
 }
 
 /** Exports the browser build and serves it. Set `APP_EXPORT_DIRECTORY` to reuse an export. */
