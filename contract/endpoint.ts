@@ -3,7 +3,7 @@ import type { z } from 'zod';
 /** `guest` needs no token, `user` needs any signed-in account, the others need that role. */
 export type Access = 'guest' | 'user' | 'dispatcher' | 'staff';
 
-/** One API route. The server, the app, the REST mock and the OpenAPI document all read it. */
+/** One API route. The server, the app, the tests and the OpenAPI document all read it. */
 export interface Endpoint {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** Relative to `/api`, with `:name` parameters. */
