@@ -9,10 +9,12 @@ import { bookings, isOnSite, isVisibleBooking, type BookingRow } from './tables'
 import { toBooking } from './views';
 
 const hasEnded = inArray(bookings.status, ['completed', 'cancelled']);
+// The subquery reads a small index. Inline, the planner would scan all of the user's bookings.
+const overstayIds = sql`array(select ${bookings.id} from ${bookings} where ${and(hasEnded, isOnSite)})`;
 
 // An overstaying truck stays under Active until it checks out, so that its driver sees the warning.
 const TAB_CONDITIONS: Record<BookingTab, SQL | undefined> = {
-  active: or(eq(bookings.status, 'active'), and(hasEnded, isOnSite)),
+  active: or(eq(bookings.status, 'active'), sql`${bookings.id} = any(${overstayIds})`),
   upcoming: eq(bookings.status, 'confirmed'),
   past: and(hasEnded, not(isOnSite)),
   requests: inArray(bookings.status, ['pending_approval', 'rejected', 'expired']),
