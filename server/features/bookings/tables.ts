@@ -119,7 +119,8 @@ export type BookingRow = typeof bookings.$inferSelect;
 export type NewBooking = typeof bookings.$inferInsert;
 
 // Literal values, so that the planner can match the partial indexes above in prepared queries.
-export const isLiveBooking = sql`(${bookings.status} in ('held', 'pending_approval') or ${bookings.status} in ('confirmed', 'active'))`;
+export const isUnconfirmedBooking = sql`${bookings.status} in ('held', 'pending_approval')`;
+export const isLiveBooking = sql`(${isUnconfirmedBooking} or ${bookings.status} in ('confirmed', 'active'))`;
 export const isVisibleBooking = sql`${bookings.status} not in ('held', 'released', 'merged')`;
 export const isOnSite = sql`(${bookings.checkedInAt} is not null and ${bookings.checkedOutAt} is null)`;
 export const holdsSpaceNumber = sql`(${bookings.spaceNo} is not null and (${bookings.status} = 'active' or ${isOnSite}))`;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, countDistinct, eq, inArray } from 'drizzle-orm';
+import { and, countDistinct, eq } from 'drizzle-orm';
 import { MAX_PENDING_ORDERS } from '@/contract/checkout';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/connection';
@@ -7,7 +7,7 @@ import { insertAndReturnRow } from '@/server/db/preparedWrites';
 import { getFirstRow, sumRows } from '@/server/db/rows';
 import { ApiError } from '@/server/http/ApiError';
 import { getLedgerWindow } from '../bookings/statusRules';
-import { bookings, type NewBooking } from '../bookings/tables';
+import { bookings, isUnconfirmedBooking, type NewBooking } from '../bookings/tables';
 import type { CapacityScope } from '../capacity/scope';
 import { insertShares, toFullShare } from '../payments/records';
 import { payments } from '../payments/tables';
@@ -24,13 +24,7 @@ async function assertBelowPendingLimit(tx: Transaction, userId: string): Promise
     .select({ requestCount: countDistinct(bookings.checkoutId) })
     .from(bookings)
     .innerJoin(payments, eq(payments.id, bookings.paymentId))
-    .where(
-      and(
-        eq(bookings.userId, userId),
-        inArray(bookings.status, ['held', 'pending_approval']),
-        eq(payments.isRequest, true),
-      ),
-    );
+    .where(and(eq(bookings.userId, userId), isUnconfirmedBooking, eq(payments.isRequest, true)));
   if (getFirstRow(rows).requestCount >= MAX_PENDING_ORDERS) {
     throw new ApiError(
       'pending_limit_reached',

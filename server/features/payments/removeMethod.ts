@@ -1,7 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/connection';
-import { bookings } from '../bookings/tables';
+import { bookings, isUnconfirmedBooking } from '../bookings/tables';
 import { paymentMethods } from '../payment-methods/tables';
 import { payments } from './tables';
 
@@ -16,11 +16,7 @@ export async function listOrdersUsingMethod(
     .from(bookings)
     .innerJoin(payments, eq(payments.id, bookings.paymentId))
     .where(
-      and(
-        eq(bookings.userId, userId),
-        inArray(bookings.status, ['held', 'pending_approval']),
-        eq(payments.methodRef, methodRef),
-      ),
+      and(eq(bookings.userId, userId), isUnconfirmedBooking, eq(payments.methodRef, methodRef)),
     );
   return rows.map(({ orderNo }) => orderNo);
 }

@@ -1,9 +1,9 @@
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import type { Queryable } from '@/server/db/connection';
 import { getFirstRow, sumRows } from '@/server/db/rows';
 import { enqueueJobs } from '@/server/jobs/job';
 import { isInCheckout } from '../bookings/queries';
-import { bookings, type BookingRow } from '../bookings/tables';
+import { bookings, isUnconfirmedBooking, type BookingRow } from '../bookings/tables';
 import type { CapacityScope } from '../capacity/scope';
 import { reconcilePaymentJob, removeMethodJob } from './jobs';
 import { createProcessorId } from './processorIds';
@@ -45,10 +45,7 @@ export async function releaseRequestPayments(
   checkout: CheckoutKey,
 ): Promise<void> {
   const { tx } = scope;
-  const isOpen = and(
-    isInCheckout(checkout),
-    inArray(bookings.status, ['held', 'pending_approval']),
-  );
+  const isOpen = and(isInCheckout(checkout), isUnconfirmedBooking);
   if ((await tx.$count(bookings, isOpen)) > 0) return;
 
   for (const payment of await listRequestPayments(tx, checkout)) {
