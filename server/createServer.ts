@@ -15,6 +15,8 @@ const SINGLE_PACKET_BYTES = 1400;
 export function createServer(context: ServerContext, routes = allRoutes): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY_HOPS);
+  // Express would also hash the responses that may not be cached.
+  app.disable('etag');
   app.use(helmet());
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, context.clock.now().toISOString());

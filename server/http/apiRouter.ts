@@ -3,6 +3,7 @@ import type { Access } from '@/contract/endpoint';
 import type { ServerContext } from '@/server/context';
 import { findSession, type Session } from '@/server/features/accounts/sessions';
 import { ApiError } from './ApiError';
+import { sendJsonUnlessUnchanged } from './conditionalRequest';
 import { readRequestInput } from './requestInput';
 import type { Route } from './route';
 
@@ -40,6 +41,7 @@ export function createApiRouter(context: ServerContext, routes: Route[]): Router
 
       if (httpResponse.headersSent) return;
       if (result === undefined) httpResponse.status(endpoint.status ?? 204).end();
+      else if (isPublicRead) sendJsonUnlessUnchanged(httpRequest, httpResponse, result);
       else httpResponse.status(endpoint.status ?? 200).json(result);
     });
   }

@@ -1,4 +1,9 @@
+import { hash } from 'node:crypto';
 import type { Request, Response } from 'express';
+
+export function getBodyDigest(body: Buffer): string {
+  return hash('sha1', body, 'base64url');
+}
 
 /**
  * Sends `body`, or a 304 when the request's If-None-Match names `digest`. Express's own check
@@ -15,4 +20,13 @@ export function sendUnlessUnchanged(
   response.setHeader('etag', `W/${entityTag}`);
   // Express omits the body and its headers from a 304.
   response.status(isUnchanged ? 304 : 200).send(body);
+}
+
+export function sendJsonUnlessUnchanged(
+  request: Request,
+  response: Response,
+  value: unknown,
+): void {
+  const body = Buffer.from(JSON.stringify(value));
+  sendUnlessUnchanged(request, response.type('json'), getBodyDigest(body), body);
 }

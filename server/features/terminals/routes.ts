@@ -3,24 +3,18 @@ import { defineRoute } from '@/server/http/route';
 import { defineCachedRoute } from './cachedRoute';
 import { clearNotice, createTerminal, postNotice, updateTerminal } from './editing';
 import { getTerminalDetail, listTerminals } from './queries';
-import { getDetailVersion, getListVersion } from './versions';
+import { LIST_KEY, readDetailVersions, readListVersions } from './versions';
 
 export const terminalRoutes = [
-  defineCachedRoute(terminalEndpoints.listTerminals, (context) => {
-    const now = context.clock.now();
-    return {
-      key: 'all',
-      readVersion: () => getListVersion(context.db, now),
-      load: async () => ({ items: await listTerminals(context, now) }),
-    };
+  defineCachedRoute(terminalEndpoints.listTerminals, {
+    getKey: () => LIST_KEY,
+    readVersions: readListVersions,
+    loadBody: async (context, _key, now) => ({ items: await listTerminals(context, now) }),
   }),
-  defineCachedRoute(terminalEndpoints.getTerminal, (context, { params }) => {
-    const now = context.clock.now();
-    return {
-      key: params.id,
-      readVersion: () => getDetailVersion(context.db, params.id, now),
-      load: () => getTerminalDetail(context, params.id, now),
-    };
+  defineCachedRoute(terminalEndpoints.getTerminal, {
+    getKey: ({ params }) => params.id,
+    readVersions: readDetailVersions,
+    loadBody: getTerminalDetail,
   }),
   defineRoute(terminalEndpoints.createTerminal, async (context, { user, body }) => {
     const terminal = await createTerminal(context, user.id, body);

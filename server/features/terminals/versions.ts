@@ -2,9 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import { MINUTE_MS } from '@/contract/rules/portTime';
 import type { Queryable } from '@/server/db/connection';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
-import { requireFound } from '@/server/http/ApiError';
 import { cameras, cameraSnapshots } from '../cameras/tables';
 import { terminals } from './tables';
+
+export const LIST_KEY = 'all';
 
 // xmin is the transaction that last wrote a row, so it changes with each edit from any process.
 // New readings change it through incrementReadingsRevision.
@@ -18,13 +19,14 @@ const listVersionQuery = definePreparedQuery('terminal_list_version', (db) =>
 const detailVersionQuery = definePreparedQuery('terminal_detail_version', (db) =>
   db
     .select({
-      version: sql<string | null>`string_agg(
+      id: terminals.id,
+      version: sql<string>`string_agg(
         concat_ws(':', ${terminalVersion}, ${cameras}.xmin, ${cameraSnapshots}.xmin), ',')`,
     })
     .from(terminals)
     .leftJoin(cameras, eq(cameras.terminalId, terminals.id))
     .leftJoin(cameraSnapshots, eq(cameraSnapshots.cameraId, cameras.id))
-    .where(eq(terminals.id, sql.placeholder('terminalId'))),
+    .groupBy(terminals.id),
 );
 
 /** Apart from the expiry of a notice, a response depends on the time only to the minute. */
@@ -32,16 +34,15 @@ export function getMinuteStart(now: Date): Date {
   return new Date(now.getTime() - (now.getTime() % MINUTE_MS));
 }
 
-export async function getListVersion(db: Queryable, now: Date): Promise<string> {
+export async function readListVersions(db: Queryable, now: Date): Promise<Map<string, string>> {
   const [row] = await listVersionQuery(db).execute({ now });
-  return `${getMinuteStart(now).getTime()}:${row?.version}`;
+  return new Map([[LIST_KEY, `${getMinuteStart(now).getTime()}:${row?.version}`]]);
 }
 
-export async function getDetailVersion(
-  db: Queryable,
-  terminalId: string,
-  now: Date,
-): Promise<string> {
-  const [row] = await detailVersionQuery(db).execute({ terminalId, now });
-  return `${getMinuteStart(now).getTime()}:${requireFound(row?.version, 'Terminal')}`;
+/** Reads every terminal at once, so that requests for different terminals share the query. */
+export async function readDetailVersions(db: Queryable, now: Date): Promise<Map<string, string>> {
+  const rows = await detailVersionQuery(db).execute({ now });
+  return new Map(
+    rows.map(({ id, version }) => [id, `${getMinuteStart(now).getTime()}:${version}`]),
+  );
 }
