@@ -28,19 +28,33 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
-/**
- * The wall-clock reading of `instant` in `timeZone`, encoded as UTC epoch milliseconds. It reads
- * numeric fields only: @date-fns/tz parses Intl's time-zone names, which Hermes gets wrong.
- */
-export function toWallClockMs(instant: Date, timeZone: string): number {
-  const fields = getWallClockFormat(timeZone).format(instant).split(/\D+/).map(Number);
+/** Reads numeric fields only: @date-fns/tz parses Intl's time-zone names, which Hermes gets wrong. */
+function readOffsetMs(minuteStartMs: number, timeZone: string): number {
+  const fields = getWallClockFormat(timeZone).format(minuteStartMs).split(/\D+/).map(Number);
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;
   // Some engines print midnight as hour 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute) + (instant.getTime() % MINUTE_MS);
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStartMs;
 }
 
+const MAX_CACHED_OFFSETS = 20_000;
+const cachedOffsets = new Map<string, number>();
+
+/** Intl is slow, and clocks change only on a quarter hour, so each quarter hour is read once. */
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  return toWallClockMs(new Date(epochMs), timeZone) - epochMs;
+  const quarterIndex = Math.floor(epochMs / QUARTER_HOUR_MS);
+  const cacheKey = `${timeZone} ${quarterIndex}`;
+  let offsetMs = cachedOffsets.get(cacheKey);
+  if (offsetMs === undefined) {
+    if (cachedOffsets.size >= MAX_CACHED_OFFSETS) cachedOffsets.clear();
+    offsetMs = readOffsetMs(quarterIndex * QUARTER_HOUR_MS, timeZone);
+    cachedOffsets.set(cacheKey, offsetMs);
+  }
+  return offsetMs;
+}
+
+/** The wall-clock reading of `instant` in `timeZone`, encoded as UTC epoch milliseconds. */
+export function toWallClockMs(instant: Date, timeZone: string): number {
+  return instant.getTime() + getOffsetMs(instant.getTime(), timeZone);
 }
 
 /**
