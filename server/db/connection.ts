@@ -7,7 +7,7 @@ import { OperatorError } from '@/server/OperatorError';
 /** The pool or a transaction. */
 export type Queryable = NodePgDatabase;
 export type Database = Queryable & { $client: Pool };
-export type Transaction = Queryable & { $client: PoolClient };
+export type Transaction = Queryable & { $client: PoolClient; queuedStatements: Promise<unknown>[] };
 
 // pg reads $USER, which services and containers often lack; libpq asks the operating system.
 defaults.user ??= userInfo().username;
@@ -30,6 +30,8 @@ export function createPool(url: string | undefined, poolSize: number, logger: Lo
     statement_timeout: 60_000,
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
+    // A client sends each statement without waiting for the reply to the one before.
+    pipeline: true,
   });
   // The pool listens only to idle clients. Without a listener of its own, a borrowed client that
   // loses its connection raises an uncaught exception.

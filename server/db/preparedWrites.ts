@@ -1,9 +1,11 @@
 import { hash } from 'node:crypto';
-import { getTableName, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Queryable } from './connection';
+import type { Queryable, Transaction } from './connection';
+import { packColumns } from './packColumns';
 import { definePreparedQuery } from './preparedQuery';
 import { getFirstRow } from './rows';
+import { queueStatement } from './statementQueue';
 
 // Drizzle takes longer to build a write to a wide table than PostgreSQL takes to run it. These
 // functions build each write once for its set of columns. Values must be plain, not SQL.
@@ -42,18 +44,18 @@ function getPreparedWrite(
   return getWrite(db);
 }
 
-export async function insertRow<Table extends PgTable>(
-  db: Queryable,
+export function queueInsert<Table extends PgTable>(
+  tx: Transaction,
   table: Table,
   values: Table['$inferInsert'],
-): Promise<void> {
+): void {
   const write = getPreparedWrite(
-    db,
+    tx,
     `insert ${getTableName(table)}`,
     values,
     (connection, placeholders) => connection.insert<PgTable>(table).values(placeholders),
   );
-  await write.execute(values);
+  queueStatement(tx, () => write.execute(values));
 }
 
 export async function insertAndReturnRow<Table extends PgTable>(
@@ -66,26 +68,29 @@ export async function insertAndReturnRow<Table extends PgTable>(
     `insert-returning ${getTableName(table)}`,
     values,
     (connection, placeholders) =>
-      connection.insert<PgTable>(table).values(placeholders).returning(),
+      connection
+        .insert<PgTable>(table)
+        .values(placeholders)
+        .returning({ row: packColumns(getTableColumns<PgTable>(table)) }),
   );
-  return getFirstRow((await write.execute(values)) as Table['$inferSelect'][]);
+  return getFirstRow((await write.execute(values)) as { row: Table['$inferSelect'] }[]).row;
 }
 
-export async function updateRows<Table extends PgTable & { id: PgColumn }>(
-  db: Queryable,
+export function queueUpdate<Table extends PgTable & { id: PgColumn }>(
+  tx: Transaction,
   table: Table,
-  rows: { id: string }[],
+  rowId: string,
   changes: Partial<Table['$inferInsert']>,
-): Promise<void> {
+): void {
   const write = getPreparedWrite(
-    db,
+    tx,
     `update ${getTableName(table)}`,
     changes,
     (connection, placeholders) =>
       connection
         .update<PgTable>(table)
         .set(placeholders)
-        .where(sql`${table.id} = any(${sql.placeholder('rowIds')})`),
+        .where(eq(table.id, sql.placeholder('rowId'))),
   );
-  await write.execute({ ...changes, rowIds: rows.map(({ id }) => id) });
+  queueStatement(tx, () => write.execute({ ...changes, rowId }));
 }

@@ -1,6 +1,7 @@
 import type { PoolClient } from 'pg';
 import { wrapClient, type Database, type Transaction } from './connection';
 import { isDeadlock } from './errors';
+import { waitForQueuedStatements } from './statementQueue';
 
 // Drizzle's own transaction() builds a new instance each time, which would discard the prepared
 // queries cached for the client.
@@ -11,12 +12,14 @@ async function attemptTransaction<Result>(
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await db.$client.connect();
-  const tx = transactionsByClient.get(client) ?? wrapClient(client);
+  const tx =
+    transactionsByClient.get(client) ?? Object.assign(wrapClient(client), { queuedStatements: [] });
   transactionsByClient.set(client, tx);
   let isBroken = false;
   try {
     await client.query('begin isolation level read committed');
-    const result = await work(tx);
+    // A queued statement's error replaces that of `work`, which it may have caused.
+    const result = await work(tx).finally(() => waitForQueuedStatements(tx));
     await client.query('commit');
     return result;
   } catch (error) {

@@ -29,7 +29,7 @@ export function addNotices({ context }, client, count = 1) {
     userId: client.user.id,
     payload: { ...BOOKING_PAYLOAD, plate: `TRUCK${index}` },
   }));
-  return runTransaction(context.db, (tx) =>
+  return runTransaction(context.db, async (tx) =>
     createNotices({ tx, now: context.clock.now() }, newNotices),
   );
 }

@@ -33,7 +33,7 @@ const selectActiveUser = definePreparedQuery('select_active_user', (db) =>
 
 /** `lockUser` for a request that adds to the account, which must not follow its deletion. */
 export async function lockActiveUser(tx: Transaction, userId: string): Promise<void> {
-  await lockUser(tx, userId);
+  lockUser(tx, userId);
   const [user] = await selectActiveUser(tx).execute({ userId });
   if (!user) throw createAccountDeletedError();
 }

@@ -1,12 +1,14 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, ne, sql } from 'drizzle-orm';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { DAY_MS } from '@/contract/rules/portTime';
 import type { TokenClaims } from '@/contract/users';
 import type { ServerContext, StorageContext } from '@/server/context';
 import type { Queryable } from '@/server/db/connection';
+import { packColumns } from '@/server/db/packColumns';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { getFirstRow } from '@/server/db/rows';
+import { getSigningKey } from '@/server/http/signingKey';
 import { sessions, users, type UserRow } from './tables';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
@@ -24,7 +26,7 @@ function getExpiry(issuedAt: Date): Date {
   return new Date(issuedAt.getTime() + SESSION_LIFETIME_MS);
 }
 
-function signToken(
+async function signToken(
   { settings }: SessionContext,
   { sessionId, user }: Session,
   issuedAt: Date,
@@ -39,7 +41,7 @@ function signToken(
   return new SignJWT(claims)
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(SESSION_AUDIENCE)
-    .sign(Buffer.from(settings.JWT_SECRET));
+    .sign(await getSigningKey(settings));
 }
 
 /** Starts a session for `user` and returns its token. */
@@ -85,7 +87,7 @@ async function verifyToken(
   token: string,
 ): Promise<TokenClaims | undefined> {
   try {
-    const { payload } = await jwtVerify<TokenClaims>(token, Buffer.from(settings.JWT_SECRET), {
+    const { payload } = await jwtVerify<TokenClaims>(token, await getSigningKey(settings), {
       algorithms: ['HS256'],
       audience: SESSION_AUDIENCE,
       currentDate: clock.now(),
@@ -99,7 +101,7 @@ async function verifyToken(
 
 const selectSession = definePreparedQuery('select_session', (db) =>
   db
-    .select({ sessionId: sessions.id, user: users })
+    .select({ sessionId: sessions.id, user: packColumns(getTableColumns(users)) })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sql.placeholder('sessionId'))),

@@ -26,7 +26,7 @@ import { expireDueRequests } from './expiry';
 async function lockUndecidedRequest(tx: Transaction, bookingId: string): Promise<BookingRecord[]> {
   const [row] = await tx.select().from(bookings).where(eq(bookings.id, bookingId));
   const booking = requireFound(row, 'Request');
-  await lockUser(tx, booking.userId);
+  lockUser(tx, booking.userId);
   const pending = await lockBookings(
     tx,
     and(isInCheckout(booking), eq(bookings.status, 'pending_approval')),
@@ -75,12 +75,12 @@ export function rejectRequest(
     const { tx, now } = scope;
     const pending = await lockUndecidedRequest(tx, bookingId);
     const first = getFirstRow(pending);
-    const rejected = await applyBookingEvent(scope, pending, 'rejected', {
+    const rejected = applyBookingEvent(scope, pending, 'rejected', {
       changes: { rejectReason: reason },
       note: reason,
     });
     await releaseRequestPayments(scope, first);
-    await notifyOwner(scope, 'request_rejected', rejected, { reason });
+    notifyOwner(scope, 'request_rejected', rejected, { reason });
     await recordStaffAction(tx, {
       staffId,
       action: 'request_rejected',

@@ -24,13 +24,9 @@ export async function expireDueRequests(context: StorageContext): Promise<number
     .where(isDue);
   for (const request of requests) {
     await runCapacityTransaction(context, async (scope) => {
-      await lockUser(scope.tx, request.userId);
+      lockUser(scope.tx, request.userId);
       const dueBookings = await lockBookings(scope.tx, and(isInCheckout(request), isDue));
-      await notifyOwner(
-        scope,
-        'request_expired',
-        await applyBookingEvent(scope, dueBookings, 'expired'),
-      );
+      notifyOwner(scope, 'request_expired', applyBookingEvent(scope, dueBookings, 'expired'));
       await releaseRequestPayments(scope, request);
     });
   }

@@ -32,13 +32,13 @@ function buildBookingNotice(
 }
 
 /** Does nothing when `group` is empty. */
-export async function notifyOwner(
+export function notifyOwner(
   scope: CapacityScope,
   kind: NoticeKind,
   group: BookingRecord[],
   extras?: NoticeExtras,
-): Promise<void> {
-  if (group.length > 0) await createNotices(scope, [buildBookingNotice(kind, group, extras)]);
+): void {
+  if (group.length > 0) createNotices(scope, [buildBookingNotice(kind, group, extras)]);
 }
 
 /** Does nothing when `group` is empty. */
@@ -56,11 +56,11 @@ export function notifyEachOwner(
   scope: Pick<CapacityScope, 'tx' | 'now'>,
   kind: NoticeKind,
   stays: BookingRecord[],
-): Promise<void> {
+): void {
   const groups = groupRows(stays, ({ orderNo, start, end }) =>
     JSON.stringify([orderNo, start, end]),
   );
-  return createNotices(
+  createNotices(
     scope,
     [...groups.values()].map((group) => buildBookingNotice(kind, group)),
   );

@@ -46,13 +46,13 @@ async function cancelAndRefund(
   event: keyof typeof NOTICE_KINDS,
   reason?: string,
 ): Promise<Cancellation> {
-  const cancelled = await applyBookingEvent(scope, targets, event, {
+  const cancelled = applyBookingEvent(scope, targets, event, {
     changes: { owedCents: 0 },
     note: reason,
   });
   await endOpenExtensions(scope, cancelled);
   const refundCents = await refundBookings(scope, cancelled);
-  await notifyOwner(scope, NOTICE_KINDS[event], cancelled, { amountCents: refundCents, reason });
+  notifyOwner(scope, NOTICE_KINDS[event], cancelled, { amountCents: refundCents, reason });
   return { cancelled, refundCents };
 }
 
@@ -71,7 +71,7 @@ export function cancelOwnBooking(
       cancelScope === 'later' ? await lockBookings(scope.tx, isThisOrLater(booking)) : [booking];
     if (booking.status !== 'pending_approval') return cancelAndRefund(scope, targets, 'cancelled');
 
-    const cancelled = await applyBookingEvent(scope, targets, 'withdrawn');
+    const cancelled = applyBookingEvent(scope, targets, 'withdrawn');
     await releaseRequestPayments(scope, booking);
     return { cancelled, refundCents: 0 };
   });

@@ -14,12 +14,12 @@ export async function recordDeparture(
 ): Promise<BookingRecord> {
   let departed = [booking];
   if (isTruckOnSite(booking)) {
-    departed = await applyBookingEvent(scope, departed, 'checked_out', {
+    departed = applyBookingEvent(scope, departed, 'checked_out', {
       changes: { checkedOutAt: scope.now },
     });
   }
   if (booking.status === 'active' && booking.end > scope.now) {
-    departed = await applyBookingEvent(scope, departed, 'left_early', {
+    departed = applyBookingEvent(scope, departed, 'left_early', {
       changes: { leftEarly: true },
     });
     await endOpenExtensions(scope, departed);

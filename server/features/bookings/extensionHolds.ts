@@ -35,11 +35,7 @@ export async function endOpenExtensions(
   parents: BookingRow[],
 ): Promise<void> {
   for (const extension of await lockOpenExtensions(scope.tx, parents)) {
-    await applyBookingEvent(
-      scope,
-      [extension],
-      extension.status === 'held' ? 'released' : 'withdrawn',
-    );
+    applyBookingEvent(scope, [extension], extension.status === 'held' ? 'released' : 'withdrawn');
     await releaseRequestPayments(scope, extension);
   }
 }
@@ -53,7 +49,7 @@ export async function mergeExtension(
   const parent = getFirstRow(await lockBookings(scope.tx, eq(bookings.id, parentId)));
   if (!isBooked(parent)) return undefined;
 
-  await applyBookingEvent(scope, [extension], 'merged');
+  applyBookingEvent(scope, [extension], 'merged');
   await scope.tx
     .update(paymentShares)
     .set({ bookingId: parent.id })
@@ -65,5 +61,5 @@ export async function mergeExtension(
     totalCents: parent.totalCents + extension.totalCents,
     needsEndReminder: true,
   };
-  return getFirstRow(await applyBookingEvent(scope, [parent], 'extended', { changes }));
+  return getFirstRow(applyBookingEvent(scope, [parent], 'extended', { changes }));
 }

@@ -20,7 +20,7 @@ const selectLiveStaysByPlate = definePreparedQuery('select_live_stays_by_plate',
     .from(bookings)
     .where(
       and(
-        sql`${plate} = any(${sql.placeholder('plates')})`,
+        eq(plate, sql.placeholder('plate')),
         gt(end, sql`${sql.placeholder('start')}`),
         eq(bookings.userId, sql.placeholder('userId')),
         isLiveBooking,
@@ -35,14 +35,14 @@ export async function assertPlatesFree(
   plates: string[],
   windows: TimeWindow[],
 ): Promise<void> {
-  const stays = await selectLiveStaysByPlate(tx).execute({
-    userId,
-    plates,
-    start: getFirstRow(windows).start,
-  });
-  const conflict = stays.find((stay) =>
-    windows.some(({ start, end }) => start < stay.end && end > stay.start),
+  const { start: firstStart } = getFirstRow(windows);
+  // PostgreSQL would plan a query for an array of plates anew each time.
+  const staysByPlate = await Promise.all(
+    plates.map((plate) => selectLiveStaysByPlate(tx).execute({ userId, plate, start: firstStart })),
   );
+  const conflict = staysByPlate
+    .flat()
+    .find((stay) => windows.some(({ start, end }) => start < stay.end && end > stay.start));
   if (!conflict) return;
   const { plate, orderNo } = conflict;
   throw new ApiError(
@@ -73,7 +73,7 @@ export function changePlate(
 
     const targets = [booking, ...(await lockOpenExtensions(scope.tx, [booking]))];
     await assertPlatesFree(scope.tx, userId, [plate], targets);
-    const updated = await applyBookingEvent(scope, targets, 'plate_changed', {
+    const updated = applyBookingEvent(scope, targets, 'plate_changed', {
       changes: { plate },
       note: plate,
     });

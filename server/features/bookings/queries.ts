@@ -68,7 +68,7 @@ export async function lockOwnBooking(
   userId: string,
   bookingId: string,
 ): Promise<BookingRecord> {
-  await lockUser(tx, userId);
+  lockUser(tx, userId);
   const [booking] = await lockBookings(tx, isOwnBooking(userId, bookingId));
   return requireFound(booking, 'Booking');
 }

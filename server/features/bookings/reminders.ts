@@ -1,7 +1,7 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { MINUTE_MS } from '@/contract/rules/portTime';
 import type { StorageContext } from '@/server/context';
-import { updateRows } from '@/server/db/preparedWrites';
+import { queueUpdate } from '@/server/db/preparedWrites';
 import { runTransaction } from '@/server/db/transaction';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
 import { notifyEachOwner } from './bookingNotices';
@@ -43,8 +43,8 @@ function sendReminderBatch(
     );
     const stays = await lockBookings(tx, isDue).limit(SWEEP_BATCH_SIZE);
     if (stays.length === 0) return 0;
-    await updateRows(tx, bookings, stays, { [reminder.flag]: false });
-    await notifyEachOwner({ tx, now }, reminder.kind, stays);
+    for (const { id } of stays) queueUpdate(tx, bookings, id, { [reminder.flag]: false });
+    notifyEachOwner({ tx, now }, reminder.kind, stays);
     return stays.length;
   });
 }

@@ -15,7 +15,7 @@ export async function lockFreeSpaceNumbers(
   zoneId: string,
 ): Promise<number[]> {
   const zone = await lockZone(tx, zoneId);
-  await lockZoneLedger(tx, zoneId);
+  lockZoneLedger(tx, zoneId);
   const occupants = await tx
     .select({ spaceNo: bookings.spaceNo })
     .from(bookings)

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { clamp } from 'date-fns/clamp';
 import { BOOKING_STATUSES, type TimelineEvent } from '@/contract/bookings';
-import { insertRow, updateRows } from '@/server/db/preparedWrites';
+import { queueInsert, queueUpdate } from '@/server/db/preparedWrites';
 import { ApiError } from '@/server/http/ApiError';
 import { getOverstayWindow } from '../capacity/overstays';
 import type { CapacityScope } from '../capacity/scope';
@@ -62,8 +63,10 @@ function recordCapacityChange(
 ): void {
   const windowBefore = getLedgerWindow(before);
   const windowAfter = getLedgerWindow(after);
-  if (windowBefore) ledgerChanges.push({ ...windowBefore, spaces: -1 });
-  if (windowAfter) ledgerChanges.push({ ...windowAfter, spaces: 1 });
+  if (!isDeepStrictEqual(windowBefore, windowAfter)) {
+    if (windowBefore) ledgerChanges.push({ ...windowBefore, spaces: -1 });
+    if (windowAfter) ledgerChanges.push({ ...windowAfter, spaces: 1 });
+  }
   const overstayBefore = getOverstayWindow(before, now);
   if (overstayBefore && !getOverstayWindow(after, now)) freedWindows.push(overstayBefore);
 }
@@ -72,35 +75,31 @@ function recordCapacityChange(
  * The only code that changes a booking's status. Applies `event` and `changes` to the locked
  * `targets`, writes their timelines and records the effect on capacity. Returns the new records.
  */
-export async function applyBookingEvent(
+export function applyBookingEvent(
   scope: CapacityScope,
   targets: BookingRecord[],
   event: BookingEvent,
   { changes, note }: { changes?: BookingChanges; note?: string } = {},
-): Promise<BookingRecord[]> {
-  if (targets.length === 0) return [];
+): BookingRecord[] {
   const { tx, now } = scope;
   const { to } = TRANSITIONS[event];
   const update = { ...changes, ...(to && { status: to }) };
 
-  const updated: BookingRecord[] = [];
-  const timelineRows: (typeof bookingEvents.$inferInsert)[] = [];
-  for (const before of targets) {
+  return targets.map((before) => {
     assertEventAllowed(before, event);
     const after = { ...before, ...update };
-    updated.push(after);
+    queueUpdate(tx, bookings, after.id, update);
     recordCapacityChange(scope, before, after);
-    if (event === 'released' || event === 'merged' || !isPublicStatus(after.status)) continue;
-    timelineRows.push({
-      bookingId: after.id,
-      event,
-      status: after.status,
-      note,
-      at: getEventTime(after, event, now),
-    });
-  }
-
-  await updateRows(tx, bookings, targets, update);
-  for (const row of timelineRows) await insertRow(tx, bookingEvents, row);
-  return updated;
+    if (event !== 'released' && event !== 'merged' && isPublicStatus(after.status)) {
+      const at = getEventTime(after, event, now);
+      queueInsert(tx, bookingEvents, {
+        bookingId: after.id,
+        event,
+        status: after.status,
+        note,
+        at,
+      });
+    }
+    return after;
+  });
 }

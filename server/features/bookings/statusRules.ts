@@ -1,7 +1,7 @@
 import type { BookingStatus } from '@/contract/bookings';
 import { roundUpToQuarterHour } from '../capacity/quarters';
 import type { ZoneWindow } from '../capacity/scope';
-import type { BookingRow, StoredStatus } from './tables';
+import type { BookingRow, NewBooking, StoredStatus } from './tables';
 
 export function isPublicStatus(status: StoredStatus): status is BookingStatus {
   return status !== 'held' && status !== 'released' && status !== 'merged';
@@ -25,7 +25,7 @@ export function isTruckOnSite(booking: Pick<BookingRow, 'checkedInAt' | 'checked
  * The window that `booking` holds in the ledger. A truck that leaves early gives up its elapsed
  * time too, so that the space can be booked from the top of the current hour.
  */
-export function getLedgerWindow(booking: BookingRow): ZoneWindow | undefined {
+export function getLedgerWindow(booking: NewBooking): ZoneWindow | undefined {
   const { zoneId, start, end, checkedInAt } = booking;
   const stayedToEnd = booking.status === 'completed' && !booking.leftEarly;
   if (!isUnconfirmed(booking) && !isBooked(booking) && !stayedToEnd) return undefined;

@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { StorageContext } from '@/server/context';
-import { updateRows } from '@/server/db/preparedWrites';
+import { queueUpdate } from '@/server/db/preparedWrites';
 import { getFirstRow } from '@/server/db/rows';
 import { runInBatches, SWEEP_BATCH_SIZE } from '@/server/jobs/job';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
@@ -20,12 +20,12 @@ export function completeDueStays(context: StorageContext): Promise<number> {
       const hasEnded = and(lte(bookings.start, scope.now), lte(bookings.end, scope.now));
       const where = and(hasEnded, or(eq(bookings.status, 'active'), isPaidAndConfirmed));
       const stays = await lockBookings(scope.tx, where).limit(SWEEP_BATCH_SIZE);
-      const missed = await applyBookingEvent(
+      const missed = applyBookingEvent(
         scope,
         stays.filter(({ status }) => status === 'confirmed'),
         'started',
       );
-      await applyBookingEvent(
+      applyBookingEvent(
         scope,
         [...missed, ...stays.filter(({ status }) => status === 'active')],
         'completed',
@@ -45,16 +45,16 @@ function needsSpaceNumber(now: Date): SQL | undefined {
 }
 
 /** A truck still parked from `previous` keeps its space for `next` and stops counting as an overstay. */
-async function continueInSameSpace(
+function continueInSameSpace(
   scope: CapacityScope,
   previous: BookingRecord,
   next: BookingRecord,
-): Promise<BookingRecord> {
-  await applyBookingEvent(scope, [previous], 'checked_out', {
+): BookingRecord {
+  applyBookingEvent(scope, [previous], 'checked_out', {
     changes: { checkedOutAt: scope.now },
   });
   const changes = { checkedInAt: scope.now, spaceNo: previous.spaceNo };
-  return getFirstRow(await applyBookingEvent(scope, [next], 'checked_in', { changes }));
+  return getFirstRow(applyBookingEvent(scope, [next], 'checked_in', { changes }));
 }
 
 async function startStaysInZone(scope: CapacityScope, zoneId: string): Promise<void> {
@@ -65,7 +65,7 @@ async function startStaysInZone(scope: CapacityScope, zoneId: string): Promise<v
     tx,
     and(isInZone, eq(bookings.status, 'active'), lte(bookings.end, now)),
   );
-  await applyBookingEvent(scope, ended, 'completed');
+  applyBookingEvent(scope, ended, 'completed');
 
   const dueStays = await lockBookings(tx, and(isInZone, needsSpaceNumber(now)));
   const plates = dueStays.map(({ plate }) => plate);
@@ -74,7 +74,7 @@ async function startStaysInZone(scope: CapacityScope, zoneId: string): Promise<v
     and(isInZone, isOnSite, ne(bookings.status, 'active'), inArray(bookings.plate, plates)),
   );
   const parkedByPlate = new Map(parkedStays.map((stay) => [stay.plate, stay]));
-  const started = await applyBookingEvent(
+  const started = applyBookingEvent(
     scope,
     dueStays.filter(({ status }) => status === 'confirmed'),
     'started',
@@ -86,18 +86,18 @@ async function startStaysInZone(scope: CapacityScope, zoneId: string): Promise<v
     const previous = parkedByPlate.get(stay.plate);
     if (previous) {
       parkedByPlate.delete(stay.plate);
-      numbered.push(await continueInSameSpace(scope, previous, stay));
+      numbered.push(continueInSameSpace(scope, previous, stay));
       continue;
     }
     const spaceNo = freeNumbers.shift();
     if (spaceNo) {
-      await updateRows(tx, bookings, [stay], { spaceNo });
+      queueUpdate(tx, bookings, stay.id, { spaceNo });
       numbered.push({ ...stay, spaceNo });
     } else if (started.includes(stay)) {
       await notifyStaffOf(scope, 'staff_no_space_number', [stay]);
     }
   }
-  await notifyEachOwner(scope, 'stay_started', numbered);
+  notifyEachOwner(scope, 'stay_started', numbered);
 }
 
 /** Activates the stays that have begun. One that finds no free number gets the next to come free. */

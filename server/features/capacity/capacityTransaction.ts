@@ -54,7 +54,7 @@ async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<v
   // Work that takes a space has already locked the zone.
   if (!takesSpace) await lockZone(scope.tx, zoneId);
   if (takesSpace || freesSpace) await writeDeltas(scope, zoneId, deltasByDay);
-  else await lockZoneLedger(scope.tx, zoneId);
+  else lockZoneLedger(scope.tx, zoneId);
   if (freedWindows.length > 0) await offerFreeSpaces(scope, zoneId, freedWindows);
 }
 

@@ -6,6 +6,7 @@ import { buildLockSql } from '@/server/db/locks';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { ApiError } from '@/server/http/ApiError';
 import type { ZoneRow } from '../zones/tables';
+import { QUARTERS_PER_DAY } from './quarters';
 import { CAPACITY_CONSTRAINT, capacityDays } from './tables';
 
 export function createZoneFullError(fullDates: string[] = []): ApiError {
@@ -42,15 +43,17 @@ export function readLedgerDays(
 }
 
 // The conflict clause reads each row's latest version, so the lock can share this statement.
+// Two unnest() calls in one select list advance together, in array order.
 const ADD_DELTAS_SQL = `
   insert into capacity_days as ledger (day, zone_id, counts, peak, spaces)
-  select delta.day, zones.id, delta.counts, delta.peak, zones.total_spaces
+  select delta.day, zones.id,
+    coalesce(delta.counts, array_fill(delta.peak, array[${QUARTERS_PER_DAY}])), delta.peak, zones.total_spaces
   from ${buildLockSql('zoneLedger', '$1::uuid::text')},
     zones, json_to_recordset($2) as delta(day int, counts int[], peak int)
   where zones.id = $1
   on conflict (day, zone_id) do update set (counts, peak) = (
-    select array_agg(used + added order by index), max(used + added)
-    from unnest(ledger.counts, excluded.counts) with ordinality as quarter(used, added, index)
+    select array_agg(used), max(used)
+    from (select unnest(ledger.counts) + unnest(excluded.counts) as used) as quarters
   )
   returning spaces > (select total_spaces from zones where id = $1) as "hasLooseBound"`;
 
@@ -63,11 +66,10 @@ export async function addLedgerDeltas(
   zoneId: string,
   deltasByDay: Map<number, number[]>,
 ): Promise<{ hasLooseBound: boolean }> {
-  const deltas = [...deltasByDay].map(([day, counts]) => ({
-    day,
-    counts,
-    peak: Math.max(...counts),
-  }));
+  const deltas = [...deltasByDay].map(([day, counts]) => {
+    const isUniform = counts.every((count) => count === counts[0]);
+    return isUniform ? { day, peak: counts[0] } : { day, counts, peak: Math.max(...counts) };
+  });
   try {
     const { rows } = await tx.$client.query<{ hasLooseBound: boolean }>({
       name: 'add_ledger_deltas',

@@ -1,6 +1,6 @@
 import { QUARTER_HOUR_MS, type TimeWindow } from '@/contract/rules/portTime';
 
-const QUARTERS_PER_DAY = 96;
+export const QUARTERS_PER_DAY = 96;
 
 /** The quarter hours `[from, to)` of one UTC day. */
 export interface DaySlice {

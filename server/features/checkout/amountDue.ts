@@ -86,7 +86,7 @@ export function payAmountDue(
       bookingId: firstShare.bookingId,
       amountCents: sumRows(shares, ({ amountCents }) => amountCents),
     });
-    await insertShares(tx, prepared.payment.id, shares);
+    insertShares(tx, prepared.payment.id, shares);
     return prepared;
   });
 }

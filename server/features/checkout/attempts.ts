@@ -47,7 +47,7 @@ export function hashRequest(request: object): string {
 
 const selectLatestAttempt = definePreparedQuery('select_latest_attempt', (db) =>
   db
-    .select()
+    .select({ id: payments.id })
     .from(payments)
     .where(
       and(
@@ -64,8 +64,9 @@ async function findLatestAttempt(
   userId: string,
   idempotencyKey: string,
 ): Promise<PaymentRow | undefined> {
-  const [payment] = await selectLatestAttempt(db).execute({ userId, idempotencyKey });
-  return payment;
+  // Most keys are new, and the driver's cost grows with the column count even for no rows.
+  const [latest] = await selectLatestAttempt(db).execute({ userId, idempotencyKey });
+  return latest && getPayment(db, latest.id);
 }
 
 export async function findCheckout(
@@ -101,8 +102,10 @@ export async function runAttempt(
   const { db } = context;
   const started = await retryAfterExpiringHolds(context, () =>
     runCapacityTransaction(context, async (scope) => {
-      await lockActiveUser(scope.tx, attempt.userId);
-      const previous = await findLatestAttempt(scope.tx, attempt.userId, attempt.idempotencyKey);
+      const [, previous] = await Promise.all([
+        lockActiveUser(scope.tx, attempt.userId),
+        findLatestAttempt(scope.tx, attempt.userId, attempt.idempotencyKey),
+      ]);
       if (!previous || previous.outcome === 'refused')
         return { isReplay: false as const, ...(await prepare(scope)) };
       if (previous.requestHash !== attempt.requestHash) {

@@ -61,7 +61,7 @@ export async function autoBookOffer(
       .set({ autoBook: null })
       .where(isOffered)
       .returning();
-    await createNotices(
+    createNotices(
       { tx, now: clock.now() },
       unclaimed.map((row) => buildEntryNotice('auto_book_failed', row, zone)),
     );

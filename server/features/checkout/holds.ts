@@ -3,7 +3,7 @@ import { and, countDistinct, eq } from 'drizzle-orm';
 import { MAX_PENDING_ORDERS } from '@/contract/checkout';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/connection';
-import { insertAndReturnRow } from '@/server/db/preparedWrites';
+import { queueInsert } from '@/server/db/preparedWrites';
 import { getFirstRow, sumRows } from '@/server/db/rows';
 import { ApiError } from '@/server/http/ApiError';
 import { getLedgerWindow } from '../bookings/statusRules';
@@ -67,11 +67,11 @@ export async function holdBookings(
     createdAt: now,
   };
   for (const draft of identifiedDrafts) {
-    const window = getLedgerWindow(
-      await insertAndReturnRow(tx, bookings, { ...draft, ...sharedColumns }),
-    );
+    const booking = { ...draft, ...sharedColumns };
+    queueInsert(tx, bookings, booking);
+    const window = getLedgerWindow(booking);
     if (window) scope.ledgerChanges.push({ ...window, spaces: 1 });
   }
-  await insertShares(tx, paymentId, identifiedDrafts.map(toFullShare));
+  insertShares(tx, paymentId, identifiedDrafts.map(toFullShare));
   return prepared;
 }

@@ -5,8 +5,8 @@ import { ApiError } from '@/server/http/ApiError';
 import { isPublicStatus } from '../bookings/statusRules';
 import { toBooking } from '../bookings/views';
 import { listCoveredBookings } from '../payments/coveredBookings';
+import type { SettledPayment } from '../payments/recordCollection';
 import { PROCESSOR_ERROR_REFUSAL } from '../payments/recordFailure';
-import type { PaymentRow } from '../payments/tables';
 import { toPayment } from '../payments/views';
 
 export function createRefusalError(refusal: Refusal): ApiError {
@@ -21,16 +21,19 @@ export function createPendingError(): ApiError {
 
 export async function getCheckoutResult(
   db: Queryable,
-  payment: PaymentRow,
+  payment: SettledPayment,
 ): Promise<CheckoutResult> {
-  const covered = await listCoveredBookings(db, payment);
+  const covered = payment.confirmedBookings ?? (await listCoveredBookings(db, payment));
   return {
     bookings: covered.filter(({ status }) => isPublicStatus(status)).map(toBooking),
     payment: toPayment(payment),
   };
 }
 
-export async function getCheckoutState(db: Queryable, payment: PaymentRow): Promise<CheckoutState> {
+export async function getCheckoutState(
+  db: Queryable,
+  payment: SettledPayment,
+): Promise<CheckoutState> {
   if (payment.outcome === null) return { status: 'pending' };
   if (payment.outcome === 'refused')
     return { status: 'refused', refusal: payment.refusal ?? PROCESSOR_ERROR_REFUSAL };

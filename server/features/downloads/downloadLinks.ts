@@ -5,6 +5,7 @@ import type { Endpoint } from '@/contract/endpoint';
 import { MINUTE_MS } from '@/contract/rules/portTime';
 import type { ServerContext } from '@/server/context';
 import { ApiError, requireFound } from '@/server/http/ApiError';
+import { getSigningKey } from '@/server/http/signingKey';
 import { users, type UserRow } from '../accounts/tables';
 
 const LINK_LIFETIME_MS = 10 * MINUTE_MS;
@@ -26,7 +27,7 @@ export async function createDownloadLink(
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(endpoint.path)
     .setExpirationTime(expiresAt)
-    .sign(Buffer.from(settings.JWT_SECRET));
+    .sign(await getSigningKey(settings));
   const url = new URL(`/api${endpoint.path}?token=${token}`, settings.PUBLIC_URL);
   return { url: url.href, expiresAt: expiresAt.toISOString() };
 }
@@ -36,7 +37,7 @@ export async function verifyDownloadToken(
   endpoint: Endpoint,
   token: string,
 ): Promise<{ user: UserRow; resourceId: string }> {
-  const { payload } = await jwtVerify<LinkClaims>(token, Buffer.from(settings.JWT_SECRET), {
+  const { payload } = await jwtVerify<LinkClaims>(token, await getSigningKey(settings), {
     algorithms: ['HS256'],
     audience: endpoint.path,
     currentDate: clock.now(),

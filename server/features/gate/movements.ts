@@ -31,13 +31,11 @@ export function checkIn(
     const spaceNo = booking.spaceNo ?? (await lockFreeSpaceNumbers(scope, booking.zoneId))[0];
     if (!spaceNo) throw new ApiError('no_space_number', 'Every space number in the zone is in use');
     const active =
-      booking.status === 'confirmed'
-        ? await applyBookingEvent(scope, [booking], 'started')
-        : [booking];
-    const parked = await applyBookingEvent(scope, active, 'checked_in', {
+      booking.status === 'confirmed' ? applyBookingEvent(scope, [booking], 'started') : [booking];
+    const parked = applyBookingEvent(scope, active, 'checked_in', {
       changes: { checkedInAt: now, spaceNo },
     });
-    if (!booking.spaceNo) await notifyOwner(scope, 'stay_started', parked);
+    if (!booking.spaceNo) notifyOwner(scope, 'stay_started', parked);
     await recordStaffAction(tx, {
       staffId,
       action: 'checked_in',

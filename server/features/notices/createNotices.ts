@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { NoticePayload } from '@/contract/noticePayload';
 import type { Transaction } from '@/server/db/connection';
+import { queueStatement } from '@/server/db/statementQueue';
 import { users } from '../accounts/tables';
 import { emailNoticeJob, pushNoticeJob } from './jobs';
 import { getPreferenceKey, getReceiptPaymentId } from './routing';
@@ -50,10 +51,7 @@ const CREATE_NOTICES_SQL = `
       priority => case when "hasReceipt" then ${RECEIPT_PRIORITY} else ${EMAIL_PRIORITY} end)`;
 
 /** Adds `newNotices` to their users' inboxes, and queues the push and e-mail that they allow. */
-export async function createNotices(
-  { tx, now }: NoticeScope,
-  newNotices: NewNotice[],
-): Promise<void> {
+export function createNotices({ tx, now }: NoticeScope, newNotices: NewNotice[]): void {
   if (newNotices.length === 0) return;
   const drafts = newNotices.map((notice) => ({
     ...notice,
@@ -61,11 +59,13 @@ export async function createNotices(
     preferenceKey: getPreferenceKey(notice.payload),
     hasReceipt: getReceiptPaymentId(notice.payload) !== undefined,
   }));
-  await tx.$client.query({
-    name: 'create_notices',
-    text: CREATE_NOTICES_SQL,
-    values: [JSON.stringify(drafts), now],
-  });
+  queueStatement(tx, () =>
+    tx.$client.query({
+      name: 'create_notices',
+      text: CREATE_NOTICES_SQL,
+      values: [JSON.stringify(drafts), now],
+    }),
+  );
 }
 
 export async function notifyStaff(scope: NoticeScope, payload: NoticePayload): Promise<void> {
@@ -73,7 +73,7 @@ export async function notifyStaff(scope: NoticeScope, payload: NoticePayload): P
     .select({ userId: users.id })
     .from(users)
     .where(and(eq(users.role, 'staff'), isNull(users.deletedAt)));
-  await createNotices(
+  createNotices(
     scope,
     staff.map(({ userId }) => ({ userId, payload })),
   );

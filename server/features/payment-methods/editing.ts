@@ -26,7 +26,7 @@ export function setDefaultMethod(
   methodId: string,
 ): Promise<PaymentMethodRow> {
   return runTransaction(db, async (tx) => {
-    await lockUser(tx, userId);
+    lockUser(tx, userId);
     const method = await getSavedMethod(tx, userId, methodId);
     await moveDefault(tx, method);
     return { ...method, isDefault: true };
@@ -66,7 +66,7 @@ async function assertMethodUnused(
 /** When the default is removed, the newest remaining method replaces it. */
 export function removeSavedMethod(db: Database, userId: string, methodId: string): Promise<void> {
   return runTransaction(db, async (tx) => {
-    await lockUser(tx, userId);
+    lockUser(tx, userId);
     const method = await getSavedMethod(tx, userId, methodId);
     await assertMethodUnused(tx, method);
     await tx.delete(paymentMethods).where(eq(paymentMethods.id, method.id));

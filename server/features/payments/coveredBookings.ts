@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '@/server/db/connection';
+import { packColumns } from '@/server/db/packColumns';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { BOOKING_ORDER, bookingRecordColumns, type BookingRecord } from '../bookings/queries';
 import { applyBookingEvent } from '../bookings/stateMachine';
@@ -16,7 +17,9 @@ export interface CoveredBooking extends BookingRecord {
 
 function buildCoveredQuery(db: Queryable) {
   return db
-    .select({ ...bookingRecordColumns, shareCents: paymentShares.amountCents })
+    .select({
+      booking: packColumns({ ...bookingRecordColumns, shareCents: paymentShares.amountCents }),
+    })
     .from(paymentShares)
     .innerJoin(bookings, eq(bookings.id, paymentShares.bookingId))
     .innerJoin(zones, eq(zones.id, bookings.zoneId))
@@ -29,15 +32,20 @@ const selectCoveredForUpdate = definePreparedQuery('select_covered_bookings_for_
   buildCoveredQuery(db).for('no key update', { of: bookings }),
 );
 
-export function listCoveredBookings(db: Queryable, payment: PaymentRow): Promise<CoveredBooking[]> {
-  return selectCovered(db).execute({ paymentId: payment.id });
+export async function listCoveredBookings(
+  db: Queryable,
+  payment: PaymentRow,
+): Promise<CoveredBooking[]> {
+  const rows = await selectCovered(db).execute({ paymentId: payment.id });
+  return rows.map(({ booking }) => booking);
 }
 
-export function lockCoveredBookings(
+export async function lockCoveredBookings(
   { tx }: CapacityScope,
   payment: PaymentRow,
 ): Promise<CoveredBooking[]> {
-  return selectCoveredForUpdate(tx).execute({ paymentId: payment.id });
+  const rows = await selectCoveredForUpdate(tx).execute({ paymentId: payment.id });
+  return rows.map(({ booking }) => booking);
 }
 
 /** Releases those of `covered` that are held. A claimed waitlist offer stands again. */
@@ -46,7 +54,7 @@ export async function releaseHeldBookings(
   covered: BookingRecord[],
 ): Promise<void> {
   const held = covered.filter(({ status }) => status === 'held');
-  await applyBookingEvent(scope, held, 'released');
+  applyBookingEvent(scope, held, 'released');
   for (const { userId, waitlistEntryId } of held) {
     if (!waitlistEntryId) continue;
     await setEntryStatus(scope, [await lockOwnEntry(scope.tx, userId, waitlistEntryId)], 'offered');

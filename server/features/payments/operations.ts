@@ -1,5 +1,6 @@
 import type { PaymentProcessor, PaymentSource } from '@/server/adapters/paymentProcessor';
 import type { ServerContext } from '@/server/context';
+import type { SettledPayment } from './recordCollection';
 import { PROCESSOR_ERROR_REFUSAL } from './recordFailure';
 import { getPayment } from './records';
 import { applyProcessorState, type ProcessorState } from './settlement';
@@ -58,7 +59,7 @@ async function settlePayment(
   context: ServerContext,
   payment: PaymentRow,
   state: ProcessorState,
-): Promise<PaymentRow> {
+): Promise<SettledPayment> {
   const result = await applyProcessorState(context, payment, state);
   return result.id === payment.id ? result : executePayment(context, result);
 }
@@ -71,7 +72,7 @@ export async function executePayment(
   context: ServerContext,
   payment: PaymentRow,
   newSource?: PaymentSource,
-): Promise<PaymentRow> {
+): Promise<SettledPayment> {
   const state = await callProcessor(context.payments, payment, newSource).catch(
     (error: unknown) => {
       context.logger.warn({ error, paymentId: payment.id }, 'Payment call failed');

@@ -15,7 +15,7 @@ export async function recordAuthorization(
 ): Promise<PaymentRow> {
   const open = (await lockCoveredBookings(scope, payment)).filter(isUnconfirmed);
   const isUsable = open.length > 0 && payment.outcome === null;
-  const authorized = await updatePayment(scope.tx, payment, {
+  const authorized = updatePayment(scope.tx, payment, {
     status: 'authorized',
     outcome: isUsable ? 'completed' : 'refused',
     refusal: isUsable ? null : HOLD_EXPIRED_REFUSAL,
@@ -28,10 +28,10 @@ export async function recordAuthorization(
 
   const isNewRequest = open.some(({ status }) => status === 'held');
   const changes = { paymentId: payment.id, needsPaymentMethod: false };
-  const pending = await applyBookingEvent(scope, open, isNewRequest ? 'requested' : 'repaid', {
+  const pending = applyBookingEvent(scope, open, isNewRequest ? 'requested' : 'repaid', {
     changes,
   });
-  await notifyOwner(scope, 'request_received', pending, { amountCents: payment.amountCents });
+  notifyOwner(scope, 'request_received', pending, { amountCents: payment.amountCents });
   await notifyStaffOf(scope, 'staff_request_received', pending);
   return authorized;
 }

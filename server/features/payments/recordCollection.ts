@@ -11,67 +11,74 @@ import { updatePayment } from './records';
 import { createRefund } from './refunds';
 import type { PaymentRow } from './tables';
 
-/** Booking id to the cents of its share that bought something. */
-type AppliedCents = Map<string, number>;
+export interface SettledPayment extends PaymentRow {
+  /** Set when this settlement confirmed every covered booking, so they need not be read again. */
+  confirmedBookings?: BookingRecord[];
+}
+
+interface Purchase {
+  /** Booking id to the cents of its share that bought something. */
+  appliedCents: Map<string, number>;
+  confirmed?: BookingRecord[];
+}
 
 function buildReceiptExtras({ id, amountCents }: PaymentRow) {
   return { amountCents, receiptPaymentId: amountCents > 0 ? id : undefined };
 }
 
-async function confirmStays(
-  scope: CapacityScope,
-  payment: PaymentRow,
-  open: BookingRecord[],
-): Promise<AppliedCents> {
+function confirmStays(scope: CapacityScope, payment: PaymentRow, open: BookingRecord[]): Purchase {
   const isRequest = open.some(({ status }) => status === 'pending_approval');
   const changes = { paymentId: payment.id };
-  const confirmed = await applyBookingEvent(scope, open, isRequest ? 'approved' : 'confirmed', {
+  const confirmed = applyBookingEvent(scope, open, isRequest ? 'approved' : 'confirmed', {
     changes,
   });
-  await notifyOwner(
+  notifyOwner(
     scope,
     isRequest ? 'request_approved' : 'booking_confirmed',
     confirmed,
     buildReceiptExtras(payment),
   );
-  return new Map(confirmed.map(({ id, totalCents }) => [id, totalCents]));
+  return {
+    confirmed,
+    appliedCents: new Map(confirmed.map(({ id, totalCents }) => [id, totalCents])),
+  };
 }
 
 async function confirmExtension(
   scope: CapacityScope,
   payment: PaymentRow,
   [extension]: BookingRecord[],
-): Promise<AppliedCents> {
+): Promise<Purchase> {
   const parent =
     extension?.extendsBookingId &&
     (await mergeExtension(scope, extension, extension.extendsBookingId));
-  if (!parent) return new Map();
-  await notifyOwner(scope, 'booking_extended', [parent], buildReceiptExtras(payment));
-  return new Map([[extension.id, extension.totalCents]]);
+  if (!parent) return { appliedCents: new Map() };
+  notifyOwner(scope, 'booking_extended', [parent], buildReceiptExtras(payment));
+  return { appliedCents: new Map([[extension.id, extension.totalCents]]) };
 }
 
-async function repayDebts(
+function repayDebts(
   scope: CapacityScope,
   payment: PaymentRow,
   covered: CoveredBooking[],
-): Promise<AppliedCents> {
+): Purchase {
   const debtors = covered.filter(({ owedCents }) => owedCents > 0);
-  const applied: AppliedCents = new Map();
+  const appliedCents = new Map<string, number>();
   for (const booking of debtors) {
     const repaidCents = Math.min(booking.owedCents, booking.shareCents);
     const changes = { owedCents: booking.owedCents - repaidCents, paymentId: payment.id };
-    await applyBookingEvent(scope, [booking], 'repaid', { changes });
-    applied.set(booking.id, repaidCents);
+    applyBookingEvent(scope, [booking], 'repaid', { changes });
+    appliedCents.set(booking.id, repaidCents);
   }
-  await notifyOwner(scope, 'payment_received', debtors, buildReceiptExtras(payment));
-  return applied;
+  notifyOwner(scope, 'payment_received', debtors, buildReceiptExtras(payment));
+  return { appliedCents };
 }
 
-function applyCollectedMoney(
+async function applyCollectedMoney(
   scope: CapacityScope,
   payment: PaymentRow,
   covered: CoveredBooking[],
-): Promise<AppliedCents> {
+): Promise<Purchase> {
   if (payment.purpose === 'repayment') return repayDebts(scope, payment, covered);
   const open = covered.filter((booking) => isUnconfirmed(booking) && booking.end > scope.now);
   return payment.purpose === 'extension'
@@ -87,17 +94,17 @@ export async function recordCollection(
   scope: CapacityScope,
   payment: PaymentRow,
   status: 'processing' | 'succeeded',
-): Promise<PaymentRow> {
+): Promise<SettledPayment> {
   const { tx, now } = scope;
   const covered = await lockCoveredBookings(scope, payment);
-  const applied = await applyCollectedMoney(scope, payment, covered);
+  const { appliedCents, confirmed } = await applyCollectedMoney(scope, payment, covered);
   await releaseHeldBookings(
     scope,
-    covered.filter(({ id }) => !applied.has(id)),
+    covered.filter(({ id }) => !appliedCents.has(id)),
   );
 
-  const outcome = payment.outcome ?? (applied.size > 0 ? 'completed' : 'refused');
-  const collected = await updatePayment(tx, payment, {
+  const outcome = payment.outcome ?? (appliedCents.size > 0 ? 'completed' : 'refused');
+  const collected = updatePayment(tx, payment, {
     status,
     outcome,
     refusal: outcome === 'refused' ? HOLD_EXPIRED_REFUSAL : null,
@@ -108,7 +115,10 @@ export async function recordCollection(
   });
   const unusedParts = covered.map(({ id, shareCents }) => ({
     bookingId: id,
-    amountCents: shareCents - (applied.get(id) ?? 0),
+    amountCents: shareCents - (appliedCents.get(id) ?? 0),
   }));
-  return createRefund(scope, collected, unusedParts);
+  const settled = await createRefund(scope, collected, unusedParts);
+  return confirmed?.length === covered.length
+    ? { ...settled, confirmedBookings: confirmed }
+    : settled;
 }

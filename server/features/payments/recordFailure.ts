@@ -61,7 +61,7 @@ export async function recordRefusal(
 ): Promise<PaymentRow> {
   const isLapsed = payment.operation === 'capture';
   const isSetup = payment.operation === 'save_method';
-  const refused = await updatePayment(scope.tx, payment, {
+  const refused = updatePayment(scope.tx, payment, {
     status: isLapsed ? 'voided' : 'failed',
     outcome: payment.outcome ?? 'refused',
     refusal,
@@ -78,22 +78,22 @@ export async function recordRefusal(
   if (!isApprovalCall) return refused;
   if (isLapsed) return prepareRecharge(scope, payment, pending);
 
-  await applyBookingEvent(scope, pending, 'payment_failed', {
+  applyBookingEvent(scope, pending, 'payment_failed', {
     changes: { needsPaymentMethod: true },
   });
   const extras = { amountCents: payment.amountCents, reason: refusal.reason };
-  await notifyOwner(scope, 'request_payment_failed', pending, extras);
+  notifyOwner(scope, 'request_payment_failed', pending, extras);
   await notifyStaffOf(scope, 'staff_request_payment_failed', pending, extras);
   return refused;
 }
 
 /** A released hold is invisible, so one with a debt becomes a cancelled booking that can be paid. */
-async function recordDebt(scope: CapacityScope, booking: BookingRecord): Promise<void> {
+function recordDebt(scope: CapacityScope, booking: BookingRecord): void {
   const visible =
     booking.status === 'released'
-      ? await applyBookingEvent(scope, [booking], 'cancelled_unpaid')
+      ? applyBookingEvent(scope, [booking], 'cancelled_unpaid')
       : [booking];
-  await applyBookingEvent(scope, visible, 'payment_returned', {
+  applyBookingEvent(scope, visible, 'payment_returned', {
     changes: { owedCents: booking.owedCents },
   });
 }
@@ -105,7 +105,7 @@ export async function recordReturn(
   refusal: Refusal,
 ): Promise<PaymentRow> {
   const { tx, now } = scope;
-  let returned = await updatePayment(tx, payment, {
+  let returned = updatePayment(tx, payment, {
     status: 'failed',
     refusal,
     returnedAt: now,
@@ -129,8 +129,8 @@ export async function recordReturn(
   const debtors = (await lockCoveredBookings(scope, payment)).filter(
     ({ owedCents }) => owedCents > 0,
   );
-  for (const booking of debtors) await recordDebt(scope, booking);
+  for (const booking of debtors) recordDebt(scope, booking);
   const amountCents = sumRows(debtors, ({ owedCents }) => owedCents);
-  await notifyOwner(scope, 'payment_returned', debtors, { amountCents, reason: refusal.reason });
+  notifyOwner(scope, 'payment_returned', debtors, { amountCents, reason: refusal.reason });
   return returned;
 }

@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { PROCESSOR_TIMEOUT_MS } from '@/server/adapters/paymentProcessor';
 import type { Queryable, Transaction } from '@/server/db/connection';
+import { packColumns } from '@/server/db/packColumns';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
-import { insertRow, updateRows } from '@/server/db/preparedWrites';
+import { queueInsert, queueUpdate } from '@/server/db/preparedWrites';
 import { getFirstRow } from '@/server/db/rows';
 import type { BookingRow } from '../bookings/tables';
 import {
@@ -40,23 +41,19 @@ export function toFullShare(
   return { bookingId: id, start, end, amountCents: totalCents, taxCents };
 }
 
-export async function insertShares(
-  tx: Transaction,
-  paymentId: string,
-  shares: NewShare[],
-): Promise<void> {
-  for (const share of shares) await insertRow(tx, paymentShares, { ...share, paymentId });
+export function insertShares(tx: Transaction, paymentId: string, shares: NewShare[]): void {
+  for (const share of shares) queueInsert(tx, paymentShares, { ...share, paymentId });
 }
 
 const selectPayment = definePreparedQuery('select_payment', (db) =>
   db
-    .select()
+    .select({ payment: packColumns(getTableColumns(payments)) })
     .from(payments)
     .where(eq(payments.id, sql.placeholder('paymentId'))),
 );
 
 export async function getPayment(db: Queryable, paymentId: string): Promise<PaymentRow> {
-  return getFirstRow(await selectPayment(db).execute({ paymentId }));
+  return getFirstRow(await selectPayment(db).execute({ paymentId })).payment;
 }
 
 export function listOrderPayments(db: Queryable, orderNo: string): Promise<PaymentRow[]> {
@@ -64,11 +61,11 @@ export function listOrderPayments(db: Queryable, orderNo: string): Promise<Payme
 }
 
 /** The caller holds the user lock, which guards every payment of that user. */
-export async function updatePayment(
+export function updatePayment(
   tx: Transaction,
   payment: PaymentRow,
   changes: Partial<Omit<PaymentRow, 'id' | 'sequence'>>,
-): Promise<PaymentRow> {
-  await updateRows(tx, payments, [payment], changes);
+): PaymentRow {
+  queueUpdate(tx, payments, payment.id, changes);
   return { ...payment, ...changes };
 }

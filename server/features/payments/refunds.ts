@@ -119,7 +119,7 @@ export async function createRefund(
       })),
   );
   await adjustRefundedShares(tx, refund, 1);
-  const updated = await updatePayment(tx, payment, {
+  const updated = updatePayment(tx, payment, {
     deferredRefundCents: payment.deferredRefundCents + amountCents,
   });
   return payment.status === 'succeeded' ? issueDeferredRefunds(scope, updated) : updated;

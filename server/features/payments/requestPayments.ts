@@ -56,7 +56,7 @@ export async function releaseRequestPayments(
       await enqueueJobs(tx, removeMethodJob, [
         { userId: payment.userId, methodRef: payment.methodRef },
       ]);
-      await updatePayment(tx, payment, { methodRef: null });
+      updatePayment(tx, payment, { methodRef: null });
     }
   }
 }
@@ -89,7 +89,7 @@ export async function prepareRecharge(
     })
     .returning();
   const payment = getFirstRow(rows);
-  await insertShares(tx, payment.id, pending.map(toFullShare));
+  insertShares(tx, payment.id, pending.map(toFullShare));
   return payment;
 }
 

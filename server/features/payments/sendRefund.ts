@@ -29,7 +29,7 @@ export async function sendRefund(
   if (result?.status === 'pending') return;
 
   await runTransaction(db, async (tx) => {
-    await lockUser(tx, refund.userId);
+    lockUser(tx, refund.userId);
     // A concurrent run may already have recorded this result.
     const isUnchanged = and(isPending, eq(refunds.processorRefundId, refund.processorRefundId));
     if ((await tx.$count(refunds, isUnchanged)) === 0) return;

@@ -5,7 +5,7 @@ import { runCapacityTransaction } from '../capacity/capacityTransaction';
 import type { CapacityScope } from '../capacity/scope';
 import { insertSavedMethod } from '../payment-methods/savedMethods';
 import { recordAuthorization } from './recordAuthorization';
-import { recordCollection } from './recordCollection';
+import { recordCollection, type SettledPayment } from './recordCollection';
 import {
   expireUnresolvedHold,
   getLateArrivalCheck,
@@ -56,7 +56,7 @@ async function retainMethod(
   return updatePayment(tx, payment, { methodRef });
 }
 
-function stopChecking({ tx }: CapacityScope, payment: PaymentRow): Promise<PaymentRow> {
+function stopChecking({ tx }: CapacityScope, payment: PaymentRow): PaymentRow {
   return updatePayment(tx, payment, { operation: null, nextCheckAt: null });
 }
 
@@ -74,7 +74,7 @@ async function updateCollectedPayment(
   if (state.status !== 'succeeded') return payment;
   return issueDeferredRefunds(
     scope,
-    await updatePayment(scope.tx, payment, { status: 'succeeded', nextCheckAt: null }),
+    updatePayment(scope.tx, payment, { status: 'succeeded', nextCheckAt: null }),
   );
 }
 
@@ -82,7 +82,7 @@ async function updateUncollectedPayment(
   scope: CapacityScope,
   payment: PaymentRow,
   state: ProcessorState,
-): Promise<PaymentRow> {
+): Promise<SettledPayment> {
   const status = interpretStatus(payment, state);
   switch (status) {
     case 'pending':
@@ -114,9 +114,9 @@ export function applyProcessorState(
   context: StorageContext,
   snapshot: PaymentRow,
   state: ProcessorState,
-): Promise<PaymentRow> {
+): Promise<SettledPayment> {
   return runCapacityTransaction(context, async (scope) => {
-    await lockUser(scope.tx, snapshot.userId);
+    lockUser(scope.tx, snapshot.userId);
     const payment = await getPayment(scope.tx, snapshot.id);
     if (payment.processorPaymentId !== snapshot.processorPaymentId) return payment;
     if (payment.chargedAt) return updateCollectedPayment(scope, payment, state);

@@ -19,7 +19,7 @@ async function expireEntries(scope: CapacityScope, entries: WaitlistRow[]): Prom
     const offeredZone = zones.find(({ id }) => id === entry.offeredZoneId);
     return buildEntryNotice('waitlist_expired', entry, offeredZone);
   });
-  await createNotices(scope, notices);
+  createNotices(scope, notices);
 }
 
 /** Expires unclaimed offers and entries that can no longer be booked. Returns their count. */

@@ -55,7 +55,7 @@ async function assertNoFreeSpace(
   input: WaitlistInput,
 ): Promise<void> {
   const matchingZones = zones.filter((zone) => !findZoneMismatch(zone, input, now));
-  for (const zoneId of matchingZones.map(({ id }) => id).sort()) await lockZoneLedger(tx, zoneId);
+  for (const zoneId of matchingZones.map(({ id }) => id).sort()) lockZoneLedger(tx, zoneId);
   const usages = await loadZoneUsages(tx, matchingZones, [input], now);
   const freeZone = usages.find((usage) => countFreeSpaces(usage, input) > 0)?.zone;
   if (freeZone) {
@@ -76,7 +76,7 @@ export async function joinWaitlist(
   return runCapacityTransaction(context, async (scope) => {
     const { tx, now } = scope;
     await lockActiveUser(tx, userId);
-    await lockZoneCatalog(tx);
+    lockZoneCatalog(tx);
     const zone = input.zoneId ? await lockOpenZone(tx, input.zoneId) : undefined;
     const fieldErrors =
       validateStay(input, now, timeZone) ?? (zone && findZoneMismatch(zone, input, now));

@@ -89,7 +89,7 @@ export async function offerFreeSpaces(
   if (offered.length === 0) return;
 
   await addLedgerDeltas(tx, zoneId, deltasByDay);
-  await createNotices(
+  createNotices(
     scope,
     offered.map((entry) => buildEntryNotice('waitlist_offer', entry, zone)),
   );

@@ -57,7 +57,7 @@ export function createClosure(
 
     // Stays that have already ended must not block a closure that is dated back.
     const window = { start: input.start < now ? now : input.start, end: input.end };
-    await lockZoneLedger(tx, zoneId);
+    lockZoneLedger(tx, zoneId);
     const usage = await loadDetailedUsage(tx, zone, window, now);
     if (countFreeSpaces(usage, window) < input.spaces) {
       const openSpaceCount = zone.totalSpaces - input.spaces;

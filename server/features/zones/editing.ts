@@ -35,7 +35,7 @@ export function createZone(
   input: ZoneInput,
 ): Promise<ZoneRow> {
   return runCapacityTransaction(context, async ({ tx, now, freedWindows }) => {
-    await lockZoneCatalog(tx);
+    lockZoneCatalog(tx);
     const center = getPolygonCenter(input.polygon);
     const values = { ...input, lat: input.lat ?? center.lat, lon: input.lon ?? center.lon };
     const zone = getFirstRow(await tx.insert(zones).values(values).returning());
@@ -91,10 +91,10 @@ export function updateZone(
 ): Promise<ZoneRow> {
   return runCapacityTransaction(context, async (scope) => {
     const { tx, now } = scope;
-    await lockZoneCatalog(tx);
+    lockZoneCatalog(tx);
     const [lockedZone] = await tx.select().from(zones).where(eq(zones.id, zoneId)).for('update');
     const previous = requireFound(lockedZone, 'Zone');
-    await lockZoneLedger(tx, zoneId);
+    lockZoneLedger(tx, zoneId);
 
     const isRetired = retired ?? previous.retiredAt !== null;
     const changes = {

@@ -1,0 +1,20 @@
+import { sql, type Column, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+
+/**
+ * Selects `columns` as one JSON value that decodes to a row. For a query that returns one wide row,
+ * the driver takes longer to describe each result column than to read the values.
+ */
+export function packColumns<Columns extends Record<string, Column>>(
+  columns: Columns,
+): SQL<InferColumnsDataTypes<Columns>> {
+  const entries = Object.entries(columns);
+  function decodeRow(values: unknown[]) {
+    const row: Record<string, unknown> = {};
+    entries.forEach(([name, column], index) => {
+      const value = values[index];
+      row[name] = value === null ? null : column.mapFromDriverValue(value);
+    });
+    return row as InferColumnsDataTypes<Columns>;
+  }
+  return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})`.mapWith(decodeRow);
+}
