@@ -3,7 +3,7 @@ import { Logger, runMigrations } from 'graphile-worker';
 import { wrapClient, type Database } from './connection';
 
 // Relative to the package root, which is the working directory of every npm script.
-const MIGRATIONS_DIRECTORY = 'server/db/migrations';
+export const MIGRATIONS_DIRECTORY = 'server/db/migrations';
 const MIGRATION_LOCK_ID = 7_210_001;
 
 /** Applies pending migrations. Safe when several processes start at once. */

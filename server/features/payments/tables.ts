@@ -80,7 +80,8 @@ export const payments = pgTable(
   (table) => [
     index('payments_user').on(table.userId, table.sequence),
     index('payments_idempotency_key').on(table.userId, table.idempotencyKey),
-    index('payments_user_charged').on(table.userId, table.chargedAt),
+    // The amount lets a statement's totals run as an index-only scan.
+    index('payments_user_charged').on(table.userId, table.chargedAt, table.amountCents),
     index('payments_user_returned')
       .on(table.userId, table.returnedAt)
       .where(sql`${table.returnedAt} is not null`),

@@ -14,6 +14,29 @@ export function getMonthWindow(month: string, timeZone: string): TimeWindow {
   };
 }
 
+function isWithin(at: PgColumn, { start, end }: TimeWindow) {
+  return and(gte(at, start), lt(at, end));
+}
+
+/** Ends `window` just after its first `chargeCount` charges, if it has that many. */
+export async function limitWindowToCharges(
+  db: Queryable,
+  userId: string,
+  window: TimeWindow,
+  chargeCount: number,
+): Promise<TimeWindow> {
+  const { chargedAt, amountCents } = payments;
+  const [lastCharge] = await db
+    .select({ chargedAt })
+    .from(payments)
+    .where(and(eq(payments.userId, userId), isWithin(chargedAt, window), gt(amountCents, 0)))
+    .orderBy(chargedAt)
+    .offset(chargeCount - 1)
+    .limit(1);
+  if (!lastCharge?.chargedAt) return window;
+  return { start: window.start, end: new Date(lastCharge.chargedAt.getTime() + 1) };
+}
+
 /** A subquery with one row for each time that money moved for the user within `window`. */
 export function selectMovements(db: Queryable, userId: string, window: TimeWindow) {
   function selectKind(kind: StatementLine['kind'], at: PgColumn) {
@@ -34,8 +57,7 @@ export function selectMovements(db: Queryable, userId: string, window: TimeWindo
       .where(
         and(
           eq(table.userId, userId),
-          gte(at, window.start),
-          lt(at, window.end),
+          isWithin(at, window),
           isRefund ? ne(refunds.status, 'cancelled') : gt(payments.amountCents, 0),
         ),
       );

@@ -3,12 +3,13 @@ import type { PageQuery } from '@/contract/primitives';
 import type { Statement, StatementLine, StatementTotals } from '@/contract/statements';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/connection';
+import { packColumns } from '@/server/db/packColumns';
 import { createValidationError } from '@/server/http/ApiError';
 import { bookings } from '../bookings/tables';
 import { payments, paymentShares, refundShares } from '../payments/tables';
 import { shareDescriptionColumns } from '../receipts/receipt';
 import { zones } from '../zones/tables';
-import { getMonthWindow, selectMovements, type Movements } from './movements';
+import { getMonthWindow, limitWindowToCharges, selectMovements, type Movements } from './movements';
 
 function selectLineRows(db: Queryable, movements: Movements) {
   return db
@@ -16,13 +17,15 @@ function selectLineRows(db: Queryable, movements: Movements) {
       kind: movements.kind,
       at: movements.at,
       sourceId: movements.sourceId,
-      paymentId: payments.id,
-      orderNo: payments.orderNo,
-      methodLabel: payments.methodLabel,
-      methodLast4: payments.methodLast4,
-      description: shareDescriptionColumns,
-      shareCents: paymentShares.amountCents,
-      shareTaxCents: paymentShares.taxCents,
+      share: packColumns({
+        ...shareDescriptionColumns,
+        paymentId: payments.id,
+        orderNo: payments.orderNo,
+        methodLabel: payments.methodLabel,
+        methodLast4: payments.methodLast4,
+        amountCents: paymentShares.amountCents,
+        taxCents: paymentShares.taxCents,
+      }),
       refundCents: refundShares.amountCents,
     })
     .from(movements)
@@ -56,21 +59,24 @@ function selectLineRows(db: Queryable, movements: Movements) {
 
 type LineRow = Awaited<ReturnType<typeof selectLineRows>>[number];
 
-function toStatementLine(row: LineRow): StatementLine {
-  const { kind, description, paymentId, orderNo } = row;
-  const amountCents = row.refundCents ?? row.shareCents;
-  const taxCents = Math.round((row.shareTaxCents * amountCents) / row.shareCents);
+function toStatementLine({ kind, at, sourceId, share, refundCents }: LineRow): StatementLine {
+  const amountCents = refundCents ?? share.amountCents;
+  const taxCents = Math.round((share.taxCents * amountCents) / share.amountCents);
   const sign = kind === 'charge' ? 1 : -1;
   return {
-    ...description,
-    id: `${kind}_${row.sourceId}_${description.bookingId}`,
+    id: `${kind}_${sourceId}_${share.bookingId}`,
     kind,
-    at: row.at.toISOString(),
-    paymentId,
-    orderNo,
-    method: `${row.methodLabel} •••• ${row.methodLast4}`,
-    start: description.start.toISOString(),
-    end: description.end.toISOString(),
+    at: at.toISOString(),
+    paymentId: share.paymentId,
+    orderNo: share.orderNo,
+    bookingId: share.bookingId,
+    zoneName: share.zoneName,
+    plate: share.plate,
+    driverName: share.driverName,
+    reference: share.reference,
+    method: `${share.methodLabel} •••• ${share.methodLast4}`,
+    start: share.start.toISOString(),
+    end: share.end.toISOString(),
     amountCents: sign * amountCents,
     taxCents: sign * taxCents,
   };
@@ -102,12 +108,14 @@ export async function getStatement(
 ): Promise<Statement> {
   if (cursor && !/^\d{1,9}$/.test(cursor)) throw createValidationError({ cursor: 'invalid' });
   const offset = Number(cursor ?? 0);
-  const movements = selectMovements(db, userId, getMonthWindow(month, settings.PORT_TIME_ZONE));
-  const rows = await selectLineRows(db, movements)
+  const monthWindow = getMonthWindow(month, settings.PORT_TIME_ZONE);
+  // Every charge has a line, so the page ends within this window and no later row is sorted.
+  const pageWindow = await limitWindowToCharges(db, userId, monthWindow, offset + limit + 1);
+  const rows = await selectLineRows(db, selectMovements(db, userId, pageWindow))
     .offset(offset)
     .limit(limit + 1);
   return {
-    totals: await getTotals(db, movements),
+    totals: await getTotals(db, selectMovements(db, userId, monthWindow)),
     items: rows.slice(0, limit).map(toStatementLine),
     nextCursor: rows.length > limit ? String(offset + limit) : undefined,
   };

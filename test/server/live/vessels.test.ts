@@ -82,3 +82,15 @@ test('a long-overdue call is listed only while deliveries include it', async () 
 
   expect(await listNames()).toEqual(['At Anchor']);
 });
+
+test('an unchanged list is a 304', async () => {
+  const { headers } = await server.guest.get('/vessels');
+
+  const { status } = await server.guest.get(
+    '/vessels',
+    {},
+    { 'if-none-match': headers.get('etag') },
+  );
+
+  expect(status).toBe(304);
+});

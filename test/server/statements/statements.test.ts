@@ -161,6 +161,24 @@ test.each(['2027-13', '2027-6', '0000-01', 'June.csv'])(
   },
 );
 
+test('pages of charges and refunds at different times follow one another', async () => {
+  for (const hour of [13, 14, 15]) {
+    await server.setClock(parsePortTime(`2027-05-31 ${hour}:00`));
+    const { booking } = await bookFleet(1);
+    await server.setClock(parsePortTime(`2027-05-31 ${hour}:30`));
+    await dispatcher.post(`/bookings/${booking.id}/cancel`, { scope: 'one' });
+  }
+  const expectedLines = (await getStatement('2027-05')).items;
+
+  const pages = [await getStatement('2027-05', { limit: 1 })];
+  while (pages.at(-1).nextCursor) {
+    pages.push(await getStatement('2027-05', { limit: 1, cursor: pages.at(-1).nextCursor }));
+  }
+
+  expect(pages.flatMap(({ items }) => items)).toEqual(expectedLines);
+  expect(pages).toHaveLength(6);
+});
+
 test('an invalid cursor is refused', async () => {
   expect((await getStatement('2027-05', { cursor: '-1' })).error.fields).toEqual({
     cursor: 'invalid',
