@@ -1,8 +1,8 @@
 import { sql, type Column, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
 
 /**
- * Selects `columns` as one JSON value that decodes to a row. For a query that returns one wide row,
- * the driver takes longer to describe each result column than to read the values.
+ * Selects `columns` as one JSON value that decodes to a row. The driver and Drizzle spend more on
+ * each result column than on its value, so this makes a query for wide rows much cheaper.
  */
 export function packColumns<Columns extends Record<string, Column>>(
   columns: Columns,

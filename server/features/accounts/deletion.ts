@@ -5,7 +5,7 @@ import type { Queryable, Transaction } from '@/server/db/connection';
 import { getFirstRow } from '@/server/db/rows';
 import { ApiError } from '@/server/http/ApiError';
 import { enqueueJobs } from '@/server/jobs/job';
-import { bookings, isOnSite } from '../bookings/tables';
+import { bookings, isOnSiteAfterEnd } from '../bookings/tables';
 import { runCapacityTransaction } from '../capacity/capacityTransaction';
 import type { CapacityScope } from '../capacity/scope';
 import { paymentMethods } from '../payment-methods/tables';
@@ -46,10 +46,7 @@ export async function findDeletionBlockers(
     bookings,
     and(isOwnBooking, inArray(bookings.status, ['confirmed', 'active'])),
   );
-  const overstayCount = await db.$count(
-    bookings,
-    and(isOwnBooking, inArray(bookings.status, ['completed', 'cancelled']), isOnSite),
-  );
+  const overstayCount = await db.$count(bookings, and(isOwnBooking, isOnSiteAfterEnd));
   return {
     liveBookingCount: bookedCount + overstayCount,
     pendingRequestCount: getFirstRow(requests).orderCount,

@@ -3,20 +3,25 @@ import type { Booking, BookingTab } from '@/contract/bookings';
 import type { Page, PageQuery } from '@/contract/primitives';
 import { toSearchText } from '@/contract/rules/searchText';
 import type { Queryable } from '@/server/db/connection';
+import { packColumns } from '@/server/db/packColumns';
 import { paginateByTime, type Pagination } from '@/server/db/pagination';
-import { selectBookings } from './queries';
-import { bookings, isOnSite, isVisibleBooking, type BookingRow } from './tables';
+import { zones } from '../zones/tables';
+import { bookingRecordColumns } from './queries';
+import {
+  bookings,
+  isEndedBooking,
+  isOnSite,
+  isOnSiteAfterEnd,
+  isVisibleBooking,
+  type BookingRow,
+} from './tables';
 import { toBooking } from './views';
-
-const hasEnded = inArray(bookings.status, ['completed', 'cancelled']);
-// The subquery reads a small index. Inline, the planner would scan all of the user's bookings.
-const overstayIds = sql`array(select ${bookings.id} from ${bookings} where ${and(hasEnded, isOnSite)})`;
 
 // An overstaying truck stays under Active until it checks out, so that its driver sees the warning.
 const TAB_CONDITIONS: Record<BookingTab, SQL | undefined> = {
-  active: or(eq(bookings.status, 'active'), sql`${bookings.id} = any(${overstayIds})`),
+  active: or(eq(bookings.status, 'active'), isOnSiteAfterEnd),
   upcoming: eq(bookings.status, 'confirmed'),
-  past: and(hasEnded, not(isOnSite)),
+  past: and(isEndedBooking, not(isOnSite)),
   requests: inArray(bookings.status, ['pending_approval', 'rejected', 'expired']),
 };
 
@@ -77,8 +82,14 @@ export async function listOwnBookings(
     tab ? TAB_CONDITIONS[tab] : isVisibleBooking,
     search ? matchesSearch(search) : undefined,
   );
-  const rows = await selectBookings(db)
+  const rows = await db
+    .select({ booking: packColumns(bookingRecordColumns) })
+    .from(bookings)
+    .innerJoin(zones, eq(zones.id, bookings.zoneId))
     .where(isOnPage(db, where, pagination))
     .orderBy(...pagination.orderBy);
-  return pagination.toPage(rows, toBooking);
+  return pagination.toPage(
+    rows.map(({ booking }) => booking),
+    toBooking,
+  );
 }

@@ -123,6 +123,10 @@ export const isUnconfirmedBooking = sql`${bookings.status} in ('held', 'pending_
 export const isLiveBooking = sql`(${isUnconfirmedBooking} or ${bookings.status} in ('confirmed', 'active'))`;
 export const isVisibleBooking = sql`${bookings.status} not in ('held', 'released', 'merged')`;
 export const isOnSite = sql`(${bookings.checkedInAt} is not null and ${bookings.checkedOutAt} is null)`;
+export const isEndedBooking = sql`${bookings.status} in ('completed', 'cancelled')`;
+// The subquery reads a small index. Inline, the planner would scan all of a user's bookings.
+export const isOnSiteAfterEnd = sql`${bookings.id} = any(array(
+  select ${bookings.id} from ${bookings} where ${isEndedBooking} and ${isOnSite}))`;
 export const holdsSpaceNumber = sql`(${bookings.spaceNo} is not null and (${bookings.status} = 'active' or ${isOnSite}))`;
 
 export const bookingEvents = pgTable(

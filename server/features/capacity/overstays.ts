@@ -27,7 +27,11 @@ export function getOverstayWindow(booking: OnSiteBooking, now: Date): ZoneWindow
 /** The SQL condition for the bookings that have an overstay window. */
 export function isOverstayingAt(now: Date | Placeholder) {
   const hasEnded = sql`${bookings.status} in ('active', 'completed') and ${bookings.end} <= ${now}`;
-  return sql`(${isOnSite} and (${bookings.status} = 'cancelled' or (${hasEnded})))`;
+  // Each branch reads one range of an index. With OR, the planner would fetch every parked truck.
+  return sql`${bookings.id} = any(array(
+    select ${bookings.id} from ${bookings} where ${isOnSite} and ${bookings.status} = 'cancelled'
+    union all
+    (select ${bookings.id} from ${bookings} where ${isOnSite} and ${hasEnded})))`;
 }
 
 const selectOverstays = definePreparedQuery('select_overstays', (db) => {
