@@ -8,16 +8,22 @@ const TRANSIENT_SUFFIX = ':transient';
 
 type SerializeQueryArgs = typeof defaultSerializeQueryArgs;
 
+export interface CacheArgs {
+  /** Identifies the cache entry in place of the request, so that several requests can share it. */
+  cacheArgs?: object;
+}
+
 export function createCacheKeySerializer(
   endpoint: Endpoint,
   isTransient: boolean,
 ): SerializeQueryArgs {
   return (args) => {
-    const request = args.queryArgs as RequestParts | undefined;
+    const request = args.queryArgs as (RequestParts & CacheArgs) | undefined;
     // Typing creates many search results, which would evict the unfiltered lists.
     const suffix = isTransient || request?.query?.search ? TRANSIENT_SUFFIX : '';
     const prefix = endpoint.access === 'guest' ? '' : PRIVATE_PREFIX;
-    return prefix + defaultSerializeQueryArgs(args) + suffix;
+    const queryArgs = request?.cacheArgs ?? request;
+    return prefix + defaultSerializeQueryArgs({ ...args, queryArgs }) + suffix;
   };
 }
 

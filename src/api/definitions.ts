@@ -2,7 +2,7 @@ import type { EndpointBuilder } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, EndpointResponse } from '@/contract/endpoint';
 import type { Page } from '@/contract/primitives';
 import type { ApiBaseQuery, CacheTag } from './baseApi';
-import { createCacheKeySerializer } from './cacheScope';
+import { createCacheKeySerializer, type CacheArgs } from './cacheScope';
 import type { ApiRequest, RequestOptions, RequestParts } from './client';
 
 type Builder = EndpointBuilder<ApiBaseQuery, CacheTag, 'api'>;
@@ -25,7 +25,7 @@ export function defineQuery<E extends Endpoint>(
   providedTags: CacheTag[] = [],
   options: QueryOptions = {},
 ) {
-  return build.query<EndpointResponse<E>, ApiRequest<E>>({
+  return build.query<EndpointResponse<E>, ApiRequest<E> | (ApiRequest<E> & CacheArgs)>({
     query: (request) => ({ endpoint, request: request as RequestParts | undefined }),
     ...getCacheOptions(endpoint, providedTags, options),
   });

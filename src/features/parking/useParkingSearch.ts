@@ -17,13 +17,19 @@ export function useParkingSearch() {
   const { timeZone } = usePort();
   const now = useServerNow();
   const { stayChoice, equipment, power, view } = useAppSelector((state) => state.parkingSearch);
+  const stay = resolveStay(stayChoice, now, timeZone);
+  const preset = typeof stayChoice === 'string' ? stayChoice : undefined;
+  const truck = { equipment: equipment ?? user?.defaultEquipment ?? MOST_COMMON_EQUIPMENT, power };
+  // A preset's start moves every quarter hour, and its results must stay on screen without a signal.
+  const cacheArgs = preset && { ...truck, end: preset === 'now' ? preset : stay.end };
 
   return {
     now,
     view,
-    stay: resolveStay(stayChoice, now, timeZone),
-    preset: typeof stayChoice === 'string' ? stayChoice : undefined,
-    truck: { equipment: equipment ?? user?.defaultEquipment ?? MOST_COMMON_EQUIPMENT, power },
+    stay,
+    preset,
+    truck,
+    request: { query: { ...stay, ...truck }, cacheArgs },
     changeSearch: (changes: Partial<ParkingSearch>) => void dispatch(parkingSearchChanged(changes)),
   };
 }

@@ -63,8 +63,8 @@ function SearchHeader({ search, zones = [] }: SearchHeaderProps) {
 export function ParkingScreen() {
   const { t } = useTranslation();
   const search = useParkingSearch();
-  const { stay, truck, now } = search;
-  const query = useSearchZonesQuery({ query: { ...stay, ...truck } });
+  const { stay, now } = search;
+  const query = useSearchZonesQuery(search.request);
   usePolling(query);
 
   const header = <SearchHeader search={search} zones={query.currentData?.items} />;

@@ -22,9 +22,9 @@ export function useZoneDetail(params: StackParams['ZoneDetail']) {
   const query = useGetZoneQuoteQuery({ params: { id: params.zoneId }, query: stay });
   usePolling(query);
   // The search result stands in for the quote on a slow connection and offline.
-  const searchResult = zonesApi.endpoints.searchZones.useQueryState({
-    query: { ...stay, ...search.truck },
-  });
+  const searchResult = zonesApi.endpoints.searchZones.useQueryState(
+    heldEntry ? { query: { ...stay, ...search.truck } } : search.request,
+  );
   const quotedZone =
     query.currentData ?? searchResult.currentData?.items.find(({ id }) => id === params.zoneId);
   // The previous stay's response keeps the zone's description on screen while a new quote loads.
