@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon } from '@/src/components/common';
 import { TAB_BAR_HEIGHT } from '@/src/constants/layout';
 import { SINGLE_LINE_MAX_FONT_SCALE } from '@/src/constants/typography';
@@ -16,11 +16,13 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
   const { icon, selectedIcon, Badge } = TABS[name];
   const color = isSelected ? 'primary' : 'secondary';
+  // With large text, the longest labels no longer fit an equal share of a narrow phone.
+  const widthClass = useWindowDimensions().fontScale > 1 ? 'shrink grow' : 'flex-1';
   return (
     <Pressable
       role="tab"
       aria-selected={isSelected}
-      className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
+      className={`items-center justify-center gap-0.5 active:opacity-60 ${widthClass}`}
       onPress={onPress}
     >
       <Icon name={isSelected ? selectedIcon : icon} size={26} color={color} />

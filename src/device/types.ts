@@ -21,6 +21,8 @@ export interface MapPin {
   title: string;
   /** `#RRGGBB`. Android keeps only the hue. */
   color: string;
+  /** Draws the pin above the others. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 

@@ -11,7 +11,7 @@ function toLatLng({ lat, lon }: Coordinate): Leaflet.LatLngTuple {
   return [lat, lon];
 }
 
-function createMarker({ coordinate, title, color }: MapPin, onPress: () => void) {
+function createMarker({ coordinate, title, color, isSelected }: MapPin, onPress: () => void) {
   const icon = Leaflet.divIcon({
     className: 'harbor-pin',
     iconSize: [TOUCH_TARGET, TOUCH_TARGET],
@@ -22,7 +22,9 @@ function createMarker({ coordinate, title, color }: MapPin, onPress: () => void)
       <circle cx="24" cy="25" r="4.5" fill="var(--color-card)"/>
     </svg>`,
   });
-  return Leaflet.marker(toLatLng(coordinate), { icon, title, riseOnHover: true })
+  // Leaflet stacks pins by their y position, so one pin's height covers any that overlap it.
+  const zIndexOffset = isSelected ? TOUCH_TARGET : 0;
+  return Leaflet.marker(toLatLng(coordinate), { icon, title, zIndexOffset, riseOnHover: true })
     .on('click', onPress)
     .on('keypress', ({ originalEvent }) => {
       if (originalEvent.key === 'Enter' || originalEvent.key === ' ') onPress();

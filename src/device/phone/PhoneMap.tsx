@@ -99,6 +99,7 @@ export function PhoneMap({
           title={pin.title}
           accessibilityLabel={pin.title}
           pinColor={pin.color}
+          zIndex={pin.isSelected ? 1 : 0}
           onPress={pin.onPress}
         />
       ))}

@@ -23,13 +23,13 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <View className={`flex-row items-center ${isPadded ? 'px-4' : ''}`}>
-      {/* Extends the touch target to the row. Assistive technology uses the switch itself. */}
+    <View className={`justify-center ${isPadded ? 'mx-4' : ''}`}>
+      {/* The whole row, around the switch too, is a touch target. Assistive technology uses the switch itself. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
         disabled={isDisabled}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-3 pr-3 active:opacity-60"
+        className="min-h-14 flex-row items-center gap-3 py-3 pr-[72px] active:opacity-60"
         onPress={() => onChange(!value)}
       >
         <RowLabel {...labelProps} color={isDisabled ? 'secondary' : undefined} />
@@ -37,7 +37,7 @@ export function SwitchRow({
       <Switch
         {...THUMB_COLORS}
         aria-label={labelProps.label}
-        className="self-center"
+        className="absolute right-0"
         value={value}
         disabled={isDisabled}
         trackColor={{ false: colors.hint, true: colors.primary }}

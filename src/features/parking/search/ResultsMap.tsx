@@ -44,10 +44,10 @@ export function ResultsMap({ zones, search: { stay, now } }: ResultsMapProps) {
   }
 
   const overlays = zones.map((zone, index) => {
-    const color =
-      zone === selectedZone ? 'primary' : PIN_COLORS[getAvailability(zone, stay.start, now)];
+    const isSelected = zone === selectedZone;
+    const color = isSelected ? 'primary' : PIN_COLORS[getAvailability(zone, stay.start, now)];
     const { pin, polygons } = getZoneOverlays(zone, colors[color]);
-    return { pin: { ...pin, onPress: () => selectZone(index) }, polygons };
+    return { pin: { ...pin, isSelected, onPress: () => selectZone(index) }, polygons };
   });
 
   return (
