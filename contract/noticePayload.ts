@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refusalSchema } from './payments';
 import { centsSchema, idSchema, instantSchema } from './primitives';
 
 const USER_BOOKING_NOTICE_KINDS = [
@@ -41,6 +42,7 @@ const bookingNoticeSchema = z.object({
   /** The amount charged, refunded or owed, according to `kind`. */
   amountCents: centsSchema.optional(),
   reason: z.string().optional(),
+  refusalKind: refusalSchema.shape.kind.optional(),
   /** Set when money was collected: the e-mail carries this payment's receipt. */
   receiptPaymentId: idSchema.optional(),
 });

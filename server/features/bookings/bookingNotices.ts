@@ -5,7 +5,10 @@ import { createNotices, notifyStaff, type NewNotice } from '../notices/createNot
 import type { BookingRecord } from './queries';
 
 type NoticeKind = BookingNoticePayload['kind'];
-type NoticeExtras = Pick<BookingNoticePayload, 'amountCents' | 'reason' | 'receiptPaymentId'>;
+type NoticeExtras = Pick<
+  BookingNoticePayload,
+  'amountCents' | 'reason' | 'refusalKind' | 'receiptPaymentId'
+>;
 
 /** One notice for `group`, which is non-empty and belongs to one order. */
 function buildBookingNotice(

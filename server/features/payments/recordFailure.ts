@@ -81,7 +81,11 @@ export async function recordRefusal(
   applyBookingEvent(scope, pending, 'payment_failed', {
     changes: { needsPaymentMethod: true },
   });
-  const extras = { amountCents: payment.amountCents, reason: refusal.reason };
+  const extras = {
+    amountCents: payment.amountCents,
+    reason: refusal.reason,
+    refusalKind: refusal.kind,
+  };
   notifyOwner(scope, 'request_payment_failed', pending, extras);
   await notifyStaffOf(scope, 'staff_request_payment_failed', pending, extras);
   return refused;
@@ -131,6 +135,10 @@ export async function recordReturn(
   );
   for (const booking of debtors) recordDebt(scope, booking);
   const amountCents = sumRows(debtors, ({ owedCents }) => owedCents);
-  notifyOwner(scope, 'payment_returned', debtors, { amountCents, reason: refusal.reason });
+  notifyOwner(scope, 'payment_returned', debtors, {
+    amountCents,
+    reason: refusal.reason,
+    refusalKind: refusal.kind,
+  });
   return returned;
 }

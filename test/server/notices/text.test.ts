@@ -37,6 +37,14 @@ test.each(LANGUAGES)('no push text in %s holds an amount', (language) => {
   }
 });
 
+test('a refusal other than a decline is translated', () => {
+  const refusal = { refusalKind: 'processor_error', reason: 'The payment could not be processed.' };
+
+  const { body } = renderBooking({ kind: 'request_payment_failed', ...refusal }, 'es');
+
+  expect(body).toMatch(/No se pudo procesar el pago\.$/);
+});
+
 test("the processor's reason is in the inbox text but not the push text", () => {
   const text = renderBooking({
     kind: 'payment_returned',

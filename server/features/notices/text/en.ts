@@ -114,6 +114,10 @@ export const englishTemplates: NoticeTemplates = {
       body: `${zone}: ${stay}. The space is held until ${expiryTime}, so you can still book it in Drayside.`,
     }),
   },
+  refusals: {
+    authentication_required: 'The card needs 3-D Secure, which Drayside does not support.',
+    processor_error: 'The payment could not be processed.',
+  },
   summarizeGroup: (bookingCount, firstStart) => `${bookingCount} bookings from ${firstStart}`,
   email: {
     formatOrderLine: (orderNo) => `Order number: ${orderNo}`,

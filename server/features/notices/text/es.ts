@@ -119,6 +119,10 @@ export const spanishTemplates: NoticeTemplates = {
       body: `${zone}: ${stay}. El espacio sigue apartado hasta ${addArticle(expiryTime)}; aún puedes reservarlo en Drayside.`,
     }),
   },
+  refusals: {
+    authentication_required: 'La tarjeta exige 3-D Secure, que Drayside no admite.',
+    processor_error: 'No se pudo procesar el pago.',
+  },
   summarizeGroup: (bookingCount, firstStart) => `${bookingCount} reservas desde el ${firstStart}`,
   email: {
     formatOrderLine: (orderNo) => `Número de pedido: ${orderNo}`,

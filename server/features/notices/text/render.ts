@@ -30,7 +30,9 @@ function toSentence(text: string): string {
 }
 
 function formatBookingValues(payload: BookingNoticePayload, locale: DisplayLocale): BookingValues {
-  const { plate, start, end, bookingCount, amountCents, reason } = payload;
+  const { plate, start, end, bookingCount, amountCents, refusalKind } = payload;
+  const reason =
+    (refusalKind && TEMPLATES[locale.language].refusals[refusalKind]) ?? payload.reason;
   const isPlural = bookingCount > 1;
   return {
     zone: payload.zoneName,

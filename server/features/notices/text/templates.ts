@@ -1,4 +1,5 @@
 import type { BookingNoticePayload, WaitlistNoticePayload } from '@/contract/noticePayload';
+import type { Refusal } from '@/contract/payments';
 
 /** Formatted values of a booking notice. Absent ones are empty strings. */
 export interface BookingValues {
@@ -33,6 +34,8 @@ export interface TemplateOutput {
 export interface NoticeTemplates {
   booking: Record<BookingNoticePayload['kind'], (values: BookingValues) => TemplateOutput>;
   waitlist: Record<WaitlistNoticePayload['kind'], (values: WaitlistValues) => TemplateOutput>;
+  /** A decline has no entry, since it shows the processor's own words. */
+  refusals: Partial<Record<Refusal['kind'], string>>;
   summarizeGroup(bookingCount: number, firstStart: string): string;
   email: {
     formatOrderLine(orderNo: string): string;
