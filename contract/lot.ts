@@ -6,6 +6,7 @@ import {
   centsSchema,
   createLineSchema,
   createListSchema,
+  equipmentSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -24,6 +25,8 @@ export const approvalSchema = staffBookingSchema.extend({
   bookingId: idSchema,
   bookingCount: z.int(),
   plates: z.array(z.string()),
+  /** Present when the trucks are not all of the first one's size. */
+  equipmentSizes: z.array(equipmentSchema).optional(),
   lastEnd: instantSchema,
   requestTotalCents: centsSchema,
 });

@@ -32,6 +32,8 @@ const staffActionSchema = z.object({
   /** A booking, zone, terminal or user, according to `action`. */
   subjectId: idSchema,
   subjectLabel: z.string(),
+  /** The truck that a check-in, check-out or cancellation concerned. */
+  plate: z.string().nullable(),
   note: z.string().nullable(),
   at: instantSchema,
 });

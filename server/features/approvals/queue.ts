@@ -1,7 +1,7 @@
 import { max } from 'date-fns/max';
 import { and, countDistinct, eq, inArray } from 'drizzle-orm';
 import type { Approval } from '@/contract/lot';
-import type { Page, PageQuery } from '@/contract/primitives';
+import { EQUIPMENT_SIZES, type Page, type PageQuery } from '@/contract/primitives';
 import type { Queryable } from '@/server/db/connection';
 import { getFirstRow, groupRows, sumRows } from '@/server/db/rows';
 import { paginateBookings } from '../bookings/listing';
@@ -32,9 +32,9 @@ export async function listApprovals(
       .where(isPending),
   ]);
 
-  const { checkoutId, plate, end, totalCents } = bookings;
+  const { checkoutId, plate, equipment, end, totalCents } = bookings;
   const members = await db
-    .select({ checkoutId, plate, end, totalCents })
+    .select({ checkoutId, plate, equipment, end, totalCents })
     .from(bookings)
     .where(
       and(
@@ -49,11 +49,15 @@ export async function listApprovals(
 
   const page = pagination.toPage(firstBookings, (first) => {
     const group = membersByCheckout.get(first.checkoutId) ?? [first];
+    const sizes = EQUIPMENT_SIZES.filter((size) =>
+      group.some((member) => member.equipment === size),
+    );
     return {
       ...toStaffBooking(first),
       bookingId: first.id,
       bookingCount: group.length,
       plates: [...new Set(group.map((member) => member.plate))].sort(),
+      equipmentSizes: sizes.length > 1 ? sizes : undefined,
       lastEnd: max(group.map((member) => member.end)).toISOString(),
       requestTotalCents: sumRows(group, (member) => member.totalCents),
     };

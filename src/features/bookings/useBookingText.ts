@@ -8,8 +8,11 @@ export function useBookingText() {
   const { formatDate } = useFormat();
   return {
     /** "53 ft reefer · 480 V reefer". */
-    describeEquipment: ({ equipment, power }: Booking): string =>
-      [t(`truck.equipment.${equipment}`), power !== 'none' && t(`truck.power.${power}`)]
+    describeEquipment: ({ equipment, power }: Booking, sizes = [equipment]): string =>
+      [
+        sizes.map((size) => t(`truck.equipment.${size}`)).join(', '),
+        power !== 'none' && t(`truck.power.${power}`),
+      ]
         .filter(Boolean)
         .join(' · '),
 

@@ -36,7 +36,9 @@ export function StaffActionRow({ entry }: { entry: StaffAction }) {
       </View>
       <View className="flex-1 gap-0.5">
         <AppText variant="row">{t(`staff.actions.${entry.action}`)}</AppText>
-        <AppText>{entry.subjectLabel || deletedName}</AppText>
+        <AppText>
+          {[entry.subjectLabel || deletedName, entry.plate].filter(Boolean).join(' · ')}
+        </AppText>
         {entry.note ? <AppText color="secondary">“{entry.note}”</AppText> : null}
         <AppText variant="caption" color="secondary">
           {actorName} · {formatInstant(entry.at, 'fullDateTime')}

@@ -99,7 +99,10 @@ export function ApprovalCard({ approval, now, onReject }: ApprovalCardProps) {
       </View>
       <View className="gap-1">
         <DetailRow label={t('lot.zone')} value={approval.zoneName} />
-        <DetailRow label={t('truck.equipmentLabel')} value={describeEquipment(approval)} />
+        <DetailRow
+          label={t('truck.equipmentLabel')}
+          value={describeEquipment(approval, approval.equipmentSizes)}
+        />
         <DetailRow
           label={t('approvals.plates', { count: plates.length })}
           value={plates.join(', ')}
