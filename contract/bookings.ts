@@ -97,18 +97,25 @@ export const timelineEntrySchema = z.object({
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
-export const CANCEL_SCOPES = ['one', 'later'] as const;
+/** `later` covers one truck's stays from this one on, and `fleet` those of every truck booked with it. */
+export const CANCEL_SCOPES = ['one', 'later', 'fleet'] as const;
 export type CancelScope = (typeof CANCEL_SCOPES)[number];
 
 const cancelPreviewSchema = z.object({ bookingCount: z.int(), refundCents: centsSchema });
-export type CancelPreview = z.infer<typeof cancelPreviewSchema>;
 
 export const bookingDetailSchema = bookingSchema.extend({
   timeline: z.array(timelineEntrySchema),
   /** Every payment with a share in this booking, oldest first. */
   payments: z.array(paymentSchema),
   /** The effect of each cancel scope; null when the booking cannot be cancelled. */
-  cancelPreview: z.object({ one: cancelPreviewSchema, later: cancelPreviewSchema }).nullable(),
+  cancelPreview: z
+    .object({
+      one: cancelPreviewSchema,
+      later: cancelPreviewSchema,
+      /** Absent when it would cover no other truck. */
+      fleet: cancelPreviewSchema.optional(),
+    })
+    .nullable(),
   /** An extension request that awaits approval. */
   pendingExtension: z.object({ id: idSchema, end: instantSchema }).nullable(),
 });
@@ -144,7 +151,8 @@ export const bookingEndpoints = {
   cancelBooking: defineEndpoint({
     method: 'post',
     path: '/bookings/:id/cancel',
-    summary: 'Cancel a booking or withdraw a request, alone or with the rest of its series',
+    summary:
+      'Cancel a booking or withdraw a request, alone or with the rest of its series or fleet',
     access: 'user',
     params: idParamsSchema,
     body: z.object({ scope: z.enum(CANCEL_SCOPES).default('one') }),

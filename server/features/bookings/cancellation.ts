@@ -9,7 +9,13 @@ import { releaseRequestPayments } from '../payments/requestPayments';
 import { recordStaffAction } from '../staff-actions/recordStaffAction';
 import { notifyOwner } from './bookingNotices';
 import { endOpenExtensions } from './extensionHolds';
-import { lockAnyBooking, lockBookings, lockOwnBooking, type BookingRecord } from './queries';
+import {
+  isInCheckout,
+  lockAnyBooking,
+  lockBookings,
+  lockOwnBooking,
+  type BookingRecord,
+} from './queries';
 import { applyBookingEvent } from './stateMachine';
 import { isBooked } from './statusRules';
 import { bookings, type BookingRow } from './tables';
@@ -23,15 +29,26 @@ export function isCancellable({ status, cancelDeadline }: BookingRow, now: Date)
   return status === 'pending_approval' || (status === 'confirmed' && now <= cancelDeadline);
 }
 
-/** Matches `booking` and the later occurrences of its series that are in the same status. */
-export function isThisOrLater(booking: BookingRow): SQL | undefined {
-  if (!booking.seriesId) return eq(bookings.id, booking.id);
+/** Matches every booking that a cancellation of `booking` can include, whatever its scope. */
+export function isCancellableWith(booking: BookingRow): SQL | undefined {
   return and(
-    eq(bookings.orderNo, booking.orderNo),
-    eq(bookings.seriesId, booking.seriesId),
+    isInCheckout(booking),
     gte(bookings.start, booking.start),
     eq(bookings.status, booking.status),
   );
+}
+
+/** `candidates` match `isCancellableWith(booking)`. */
+export function filterByCancelScope<Row extends Pick<BookingRow, 'id' | 'seriesId'>>(
+  candidates: Row[],
+  booking: BookingRow,
+  cancelScope: CancelScope,
+): Row[] {
+  if (cancelScope === 'fleet') return candidates;
+  if (cancelScope === 'later' && booking.seriesId) {
+    return candidates.filter(({ seriesId }) => seriesId === booking.seriesId);
+  }
+  return candidates.filter(({ id }) => id === booking.id);
 }
 
 const NOTICE_KINDS = {
@@ -67,8 +84,9 @@ export function cancelOwnBooking(
     if (isBooked(booking) && !isCancellable(booking, scope.now)) {
       throw new ApiError('cancel_window_closed', 'Cancellation window closed');
     }
-    const targets =
-      cancelScope === 'later' ? await lockBookings(scope.tx, isThisOrLater(booking)) : [booking];
+    const candidates =
+      cancelScope === 'one' ? [booking] : await lockBookings(scope.tx, isCancellableWith(booking));
+    const targets = filterByCancelScope(candidates, booking, cancelScope);
     if (booking.status !== 'pending_approval') return cancelAndRefund(scope, targets, 'cancelled');
 
     const cancelled = applyBookingEvent(scope, targets, 'withdrawn');

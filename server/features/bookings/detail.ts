@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
-import type { BookingDetail, TimelineEntry } from '@/contract/bookings';
+import type { BookingDetail, CancelScope, TimelineEntry } from '@/contract/bookings';
 import type { StorageContext } from '@/server/context';
 import type { Queryable } from '@/server/db/connection';
 import { sumRows } from '@/server/db/rows';
 import { listRefundableShares } from '../payments/refunds';
 import { isVisiblePayment, payments, paymentShares } from '../payments/tables';
 import { toPayment } from '../payments/views';
-import { isCancellable, isThisOrLater } from './cancellation';
+import { filterByCancelScope, isCancellable, isCancellableWith } from './cancellation';
 import { isOpenExtensionOf } from './extensionHolds';
 import { getOwnBooking } from './queries';
 import { bookingEvents, bookings, type BookingRow } from './tables';
@@ -25,18 +25,27 @@ async function previewCancellation(
   db: Queryable,
   booking: BookingRow,
 ): Promise<BookingDetail['cancelPreview']> {
-  const laterBookings = await db
-    .select({ id: bookings.id })
+  const candidates = await db
+    .select({ id: bookings.id, seriesId: bookings.seriesId })
     .from(bookings)
-    .where(isThisOrLater(booking));
-  const shares = await listRefundableShares(db, laterBookings);
-  const ownShares = shares.filter(({ bookingId }) => bookingId === booking.id);
+    .where(isCancellableWith(booking));
+  const shares = await listRefundableShares(db, candidates);
+
+  function previewScope(cancelScope: CancelScope) {
+    const ids = new Set(filterByCancelScope(candidates, booking, cancelScope).map(({ id }) => id));
+    const refundedShares = shares.filter(({ bookingId }) => ids.has(bookingId));
+    return {
+      bookingCount: ids.size,
+      refundCents: sumRows(refundedShares, ({ amountCents }) => amountCents),
+    };
+  }
+
+  const later = previewScope('later');
+  const hasOtherTrucks = candidates.length > later.bookingCount;
   return {
-    one: { bookingCount: 1, refundCents: sumRows(ownShares, ({ amountCents }) => amountCents) },
-    later: {
-      bookingCount: laterBookings.length,
-      refundCents: sumRows(shares, ({ amountCents }) => amountCents),
-    },
+    one: previewScope('one'),
+    later,
+    fleet: hasOtherTrucks ? previewScope('fleet') : undefined,
   };
 }
 

@@ -8,6 +8,15 @@ export const bookingChanges = defineStrings({
     scopes: {
       one: { en: 'This one', es: 'Solo esta' },
       later: { en: 'This and later', es: 'Esta y las siguientes' },
+      fleet: { en: 'All trucks', es: 'Todos los camiones' },
+    },
+    fleetStays_one: {
+      en: 'and {{count}} more stay in this order, from this date on',
+      es: 'y {{count}} estancia más de este pedido, desde esta fecha',
+    },
+    fleetStays_other: {
+      en: 'and {{count}} more stays in this order, from this date on',
+      es: 'y {{count}} estancias más de este pedido, desde esta fecha',
     },
     laterStays_one: { en: 'and {{count}} later stay', es: 'y {{count}} estancia posterior' },
     laterStays_other: { en: 'and {{count}} later stays', es: 'y {{count}} estancias posteriores' },

@@ -1,5 +1,5 @@
 import { formatCents } from '@/contract/rules/format';
-import { STAY_TOTAL_CENTS } from '@/test/support/parking';
+import { bookStay, STAY_TOTAL_CENTS } from '@/test/support/parking';
 import { expect, test } from '../support';
 import { clickButton } from '../support/accounts';
 import { chooseStay, createReturningUser, returnToBookings } from '../support/parking';
@@ -59,4 +59,18 @@ test("a fleet's statement matches the processor after a cancellation and an exte
   expect(netCents).toBe((TRUCK_COUNT - 1) * STAY_TOTAL_CENTS + EXTRA_HOUR_CENTS);
   await page.goto('/statement');
   await expect(page.getByText(formatCents(netCents))).toBeVisible();
+});
+
+test('cancels all trucks of an order at once', async ({ app, page, server }) => {
+  const zone = await server.createZone({ totalSpaces: 3 });
+  const dispatcher = await server.createUser({ role: 'dispatcher' });
+  const trucks = ['TRK1', 'TRK2', 'TRK3'].map((plate) => ({ plate, driverName: 'Luis Vega' }));
+  const { booking } = await bookStay(dispatcher, zone, { plate: undefined, trucks });
+  await app.open(`/bookings/${booking.id}`, { session: dispatcher });
+
+  await clickButton(page, 'Cancel booking');
+  await page.getByRole('radio', { name: 'All trucks' }).click();
+  await clickButton(page, 'Cancel 3 stays');
+
+  await expect(page.getByText('Cancelled. You get $49.62 back.')).toBeVisible();
 });

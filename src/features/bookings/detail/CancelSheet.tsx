@@ -5,8 +5,7 @@ import {
   bookingEndpoints,
   CANCEL_SCOPES,
   type Booking,
-  type CancelPreview,
-  type CancelScope,
+  type BookingDetail,
 } from '@/contract/bookings';
 import { useCancelBookingMutation } from '@/src/api/bookings';
 import {
@@ -24,7 +23,7 @@ import { isPending } from '../bookingRules';
 
 interface CancelSheetProps {
   booking: Booking;
-  previews: Record<CancelScope, CancelPreview>;
+  previews: NonNullable<BookingDetail['cancelPreview']>;
   /** Whether the refund must wait for a bank debit to settle. */
   isRefundDeferred: boolean;
   isOpen: boolean;
@@ -57,16 +56,19 @@ export function CancelSheet({
     },
   });
   const scope = useWatch({ control: form.control, name: 'scope' }) ?? 'one';
-  const { bookingCount, refundCents } = previews[scope];
+  const { bookingCount, refundCents } = previews[scope] ?? previews.one;
+  const scopes = CANCEL_SCOPES.filter(
+    (value) => value === 'one' || (previews[value]?.bookingCount ?? 0) > 1,
+  );
 
   return (
     <Sheet title={t(`bookingChanges.${kind}.action`)} isOpen={isOpen} onClose={onClose}>
-      {previews.later.bookingCount > 1 && (
+      {scopes.length > 1 && (
         <FormChoiceChips
           control={form.control}
           name="scope"
           label={t('bookingChanges.cancel.scope')}
-          options={CANCEL_SCOPES.map((value) => ({
+          options={scopes.map((value) => ({
             value,
             label: t(`bookingChanges.cancel.scopes.${value}`),
           }))}
@@ -79,7 +81,9 @@ export function CancelSheet({
         </AppText>
         {bookingCount > 1 && (
           <AppText variant="bodyStrong">
-            {t('bookingChanges.cancel.laterStays', { count: bookingCount - 1 })}
+            {t(`bookingChanges.cancel.${scope === 'fleet' ? 'fleetStays' : 'laterStays'}`, {
+              count: bookingCount - 1,
+            })}
           </AppText>
         )}
       </View>
