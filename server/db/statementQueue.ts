@@ -1,3 +1,4 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import type { Transaction } from './connection';
 
 /**
@@ -15,6 +16,15 @@ export function queueStatement(tx: Transaction, sendStatement: () => Promise<unk
   // Marks a rejection as handled until `waitForQueuedStatements` reports it.
   statement.catch(() => undefined);
   tx.queuedStatements.push(statement);
+}
+
+/**
+ * Rejects if a queued statement could not be sent, as when a parameter cannot be encoded. PostgreSQL
+ * never learns of such a failure, and would commit without the statement. It involves no I/O, so it
+ * is known by the next turn of the event loop.
+ */
+export async function assertQueuedStatementsSent(tx: Transaction): Promise<void> {
+  await Promise.race([Promise.all(tx.queuedStatements), waitForNextTurn()]);
 }
 
 /** Rejects with the first failure. Later ones only say that the transaction is aborted. */

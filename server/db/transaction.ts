@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import { wrapClient, type Database, type Transaction } from './connection';
 import { isDeadlock } from './errors';
-import { waitForQueuedStatements } from './statementQueue';
+import { assertQueuedStatementsSent, waitForQueuedStatements } from './statementQueue';
 
 // Drizzle's own transaction() builds a new instance each time, which would discard the prepared
 // queries cached for the client.
@@ -18,8 +18,10 @@ async function attemptTransaction<Result>(
   let isBroken = false;
   try {
     await client.query('begin isolation level read committed');
-    // A queued statement's error replaces that of `work`, which it may have caused.
-    const result = await work(tx).finally(() => waitForQueuedStatements(tx));
+    const result = await work(tx);
+    // Not waiting for the last replies keeps locks from being held across a round trip. After a
+    // failed statement, PostgreSQL answers COMMIT by rolling back.
+    await assertQueuedStatementsSent(tx);
     await client.query('commit');
     return result;
   } catch (error) {
@@ -28,7 +30,8 @@ async function attemptTransaction<Result>(
     });
     throw error;
   } finally {
-    client.release(isBroken);
+    // A queued statement's error replaces the result, or the error that it caused in `work`.
+    await waitForQueuedStatements(tx).finally(() => client.release(isBroken));
   }
 }
 

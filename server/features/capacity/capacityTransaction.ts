@@ -1,4 +1,3 @@
-import type { TimeWindow } from '@/contract/rules/portTime';
 import type { StorageContext } from '@/server/context';
 import { lockZoneLedger } from '@/server/db/locks';
 import { getFirstRow } from '@/server/db/rows';
@@ -11,29 +10,19 @@ import { addToCounts, listPositiveWindows } from './quarters';
 import type { CapacityScope } from './scope';
 import { getPeakUse, loadZoneUsages } from './usage';
 
-/** The ledger's CHECK sees neither overstays nor a size reduced earlier today. */
-async function assertExactCapacity(
+/** The ledger's CHECK does not see overstays, which count only until the overstay horizon. */
+async function assertFitsBesideOverstays(
   { tx, now }: CapacityScope,
   zoneId: string,
-  windows: TimeWindow[],
+  deltasByDay: Map<number, number[]>,
 ): Promise<void> {
+  const horizon = getOverstayHorizon(now);
+  const windows = listPositiveWindows(deltasByDay).filter(({ start }) => start < horizon);
+  if (windows.length === 0) return;
   const zone = await getZone(tx, zoneId);
   const usage = getFirstRow(await loadZoneUsages(tx, [zone], windows, now));
   if (windows.some((window) => getPeakUse(usage, window) > zone.totalSpaces))
     throw createZoneFullError();
-}
-
-async function writeDeltas(
-  scope: CapacityScope,
-  zoneId: string,
-  deltasByDay: Map<number, number[]>,
-): Promise<void> {
-  const { hasLooseBound } = await addLedgerDeltas(scope.tx, zoneId, deltasByDay);
-  const horizon = getOverstayHorizon(scope.now);
-  const uncheckedWindows = listPositiveWindows(deltasByDay).filter(
-    ({ start }) => hasLooseBound || start < horizon,
-  );
-  if (uncheckedWindows.length > 0) await assertExactCapacity(scope, zoneId, uncheckedWindows);
 }
 
 async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<void> {
@@ -53,8 +42,9 @@ async function applyZoneChanges(scope: CapacityScope, zoneId: string): Promise<v
 
   // Work that takes a space has already locked the zone.
   if (!takesSpace) await lockZone(scope.tx, zoneId);
-  if (takesSpace || freesSpace) await writeDeltas(scope, zoneId, deltasByDay);
+  if (takesSpace || freesSpace) addLedgerDeltas(scope.tx, zoneId, deltasByDay);
   else lockZoneLedger(scope.tx, zoneId);
+  await assertFitsBesideOverstays(scope, zoneId, deltasByDay);
   if (freedWindows.length > 0) await offerFreeSpaces(scope, zoneId, freedWindows);
 }
 

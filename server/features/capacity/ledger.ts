@@ -4,6 +4,7 @@ import type { Queryable, Transaction } from '@/server/db/connection';
 import { isConstraintViolation } from '@/server/db/errors';
 import { buildLockSql } from '@/server/db/locks';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
+import { queueStatement } from '@/server/db/statementQueue';
 import { ApiError } from '@/server/http/ApiError';
 import type { ZoneRow } from '../zones/tables';
 import { QUARTERS_PER_DAY } from './quarters';
@@ -43,7 +44,8 @@ export function readLedgerDays(
 }
 
 // The conflict clause reads each row's latest version, so the lock can share this statement.
-// Two unnest() calls in one select list advance together, in array order.
+// Two unnest() calls in one select list advance together, in array order. A day's bound can
+// exceed the zone's size (see resizeLedger); the CASE then lowers it, so that the CHECK still fails.
 const ADD_DELTAS_SQL = `
   insert into capacity_days as ledger (day, zone_id, counts, peak, spaces)
   select delta.day, zones.id,
@@ -51,40 +53,41 @@ const ADD_DELTAS_SQL = `
   from ${buildLockSql('zoneLedger', '$1::uuid::text')},
     zones, json_to_recordset($2) as delta(day int, counts int[], peak int)
   where zones.id = $1
-  on conflict (day, zone_id) do update set (counts, peak) = (
-    select array_agg(used), max(used)
-    from (select unnest(ledger.counts) + unnest(excluded.counts) as used) as quarters
-  )
-  returning spaces > (select total_spaces from zones where id = $1) as "hasLooseBound"`;
+  on conflict (day, zone_id) do update set (counts, peak, spaces) = (
+    select array_agg(used + added), max(used + added),
+      case when bool_or(added > 0 and used + added > excluded.spaces)
+        then excluded.spaces else ledger.spaces end
+    from (select unnest(ledger.counts) as used, unnest(excluded.counts) as added) as quarters
+  )`;
 
 /**
- * Takes the zone's ledger lock and adds `deltasByDay` to its counts, in one statement.
- * `hasLooseBound` is true when the CHECK of some day allows more than the zone's size.
+ * Takes the zone's ledger lock and adds `deltasByDay` to its counts, in one queued statement. The
+ * transaction rejects with `zone_full` when a count rises above the zone's size.
  */
-export async function addLedgerDeltas(
+export function addLedgerDeltas(
   tx: Transaction,
   zoneId: string,
   deltasByDay: Map<number, number[]>,
-): Promise<{ hasLooseBound: boolean }> {
+): void {
   const deltas = [...deltasByDay].map(([day, counts]) => {
     const isUniform = counts.every((count) => count === counts[0]);
     return isUniform ? { day, peak: counts[0] } : { day, counts, peak: Math.max(...counts) };
   });
-  try {
-    const { rows } = await tx.$client.query<{ hasLooseBound: boolean }>({
-      name: 'add_ledger_deltas',
-      text: ADD_DELTAS_SQL,
-      values: [zoneId, JSON.stringify(deltas)],
-    });
-    return { hasLooseBound: rows.some(({ hasLooseBound }) => hasLooseBound) };
-  } catch (error) {
-    throw isConstraintViolation(error, CAPACITY_CONSTRAINT) ? createZoneFullError() : error;
-  }
+  const query = {
+    name: 'add_ledger_deltas',
+    text: ADD_DELTAS_SQL,
+    values: [zoneId, JSON.stringify(deltas)],
+  };
+  queueStatement(tx, () =>
+    tx.$client.query(query).catch((error: unknown) => {
+      throw isConstraintViolation(error, CAPACITY_CONSTRAINT) ? createZoneFullError() : error;
+    }),
+  );
 }
 
 /**
  * Copies the zone's size to the days that can still be booked. A day whose elapsed hours were
- * fuller than the new size keeps that peak as its bound; writers check such a day exactly.
+ * fuller than the new size keeps that peak as its bound.
  */
 export async function resizeLedger(tx: Transaction, zone: ZoneRow, now: Date): Promise<void> {
   const yesterday = Math.floor(now.getTime() / DAY_MS) - 1;

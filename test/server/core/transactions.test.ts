@@ -40,7 +40,8 @@ test('a failed queued write is reported instead of the aborted read after it', a
 
 test.each([
   ['in PostgreSQL', (tx) => tx.$client.query('select 1 / 0')],
-  ['before it is sent', () => Promise.reject(new Error('Cannot encode a parameter'))],
+  ['to encode', (tx) => tx.$client.query('select $1::json', [{ count: 1n }])],
+  ["the driver's validation", (tx) => tx.$client.query({ text: 'select', values: 'not an array' })],
 ])('a last queued statement that fails %s rolls back', async (_name, sendFailingStatement) => {
   const transaction = runTransaction(server.context.db, async (tx) => {
     queueUpdate(tx, zones, zone.id, { name: 'Renamed' });
