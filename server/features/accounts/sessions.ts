@@ -1,19 +1,15 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { and, eq, getTableColumns, lte, ne, sql } from 'drizzle-orm';
-import { errors, jwtVerify, SignJWT } from 'jose';
 import { DAY_MS } from '@/contract/rules/portTime';
-import type { TokenClaims } from '@/contract/users';
 import type { ServerContext, StorageContext } from '@/server/context';
 import type { Queryable } from '@/server/db/connection';
 import { packColumns } from '@/server/db/packColumns';
 import { definePreparedQuery } from '@/server/db/preparedQuery';
 import { getFirstRow } from '@/server/db/rows';
-import { getSigningKey } from '@/server/http/signingKey';
+import { signSessionToken, verifySessionToken } from './sessionTokens';
 import { sessions, users, type UserRow } from './tables';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
-// Keeps other tokens signed with JWT_SECRET from passing as session tokens.
-const SESSION_AUDIENCE = 'session';
 
 type SessionContext = Pick<ServerContext, 'clock' | 'settings'> & { db: Queryable };
 
@@ -26,22 +22,18 @@ function getExpiry(issuedAt: Date): Date {
   return new Date(issuedAt.getTime() + SESSION_LIFETIME_MS);
 }
 
-async function signToken(
-  { settings }: SessionContext,
+function signToken(
+  context: SessionContext,
   { sessionId, user }: Session,
   issuedAt: Date,
 ): Promise<string> {
-  const claims = {
+  return signSessionToken(context, {
     sub: user.authId,
     sid: sessionId,
     role: user.role,
     iat: getUnixTime(issuedAt),
     exp: getUnixTime(getExpiry(issuedAt)),
-  } satisfies TokenClaims;
-  return new SignJWT(claims)
-    .setProtectedHeader({ alg: 'HS256' })
-    .setAudience(SESSION_AUDIENCE)
-    .sign(await getSigningKey(settings));
+  });
 }
 
 /** Starts a session for `user` and returns its token. */
@@ -82,23 +74,6 @@ export async function pruneSessions({ db, clock }: StorageContext): Promise<void
   await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
 }
 
-async function verifyToken(
-  { clock, settings }: SessionContext,
-  token: string,
-): Promise<TokenClaims | undefined> {
-  try {
-    const { payload } = await jwtVerify<TokenClaims>(token, await getSigningKey(settings), {
-      algorithms: ['HS256'],
-      audience: SESSION_AUDIENCE,
-      currentDate: clock.now(),
-    });
-    return payload;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
-    throw error;
-  }
-}
-
 const selectSession = definePreparedQuery('select_session', (db) =>
   db
     .select({ sessionId: sessions.id, user: packColumns(getTableColumns(users)) })
@@ -112,7 +87,7 @@ export async function findSession(
   context: SessionContext,
   token: string,
 ): Promise<Session | undefined> {
-  const claims = await verifyToken(context, token);
+  const claims = await verifySessionToken(context, token);
   if (!claims) return undefined;
   const [session] = await selectSession(context.db).execute({ sessionId: claims.sid });
   return session;
