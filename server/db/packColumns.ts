@@ -7,14 +7,20 @@ import { sql, type Column, type InferColumnsDataTypes, type SQL } from 'drizzle-
 export function packColumns<Columns extends Record<string, Column>>(
   columns: Columns,
 ): SQL<InferColumnsDataTypes<Columns>> {
-  const entries = Object.entries(columns);
-  function decodeRow(values: unknown[]) {
-    const row: Record<string, unknown> = {};
-    entries.forEach(([name, column], index) => {
-      const value = values[index];
-      row[name] = value === null ? null : column.mapFromDriverValue(value);
-    });
-    return row as InferColumnsDataTypes<Columns>;
-  }
-  return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})`.mapWith(decodeRow);
+  return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})`.mapWith(
+    (values: unknown[]) => unpackColumns(columns, values),
+  );
+}
+
+/** Decodes the JSON value of `packColumns(columns)`. */
+export function unpackColumns<Columns extends Record<string, Column>>(
+  columns: Columns,
+  values: unknown[],
+): InferColumnsDataTypes<Columns> {
+  const row: Record<string, unknown> = {};
+  Object.entries(columns).forEach(([name, column], index) => {
+    const value = values[index];
+    row[name] = value === null ? null : column.mapFromDriverValue(value);
+  });
+  return row as InferColumnsDataTypes<Columns>;
 }

@@ -1,9 +1,17 @@
 import { hash } from 'node:crypto';
-import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import {
+  eq,
+  fillPlaceholders,
+  getTableColumns,
+  getTableName,
+  sql,
+  type Query,
+  type SQL,
+} from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Queryable, Transaction } from './connection';
-import { packColumns } from './packColumns';
-import { definePreparedQuery } from './preparedQuery';
+import type { QueryResult, QueryResultRow } from 'pg';
+import type { Transaction } from './connection';
+import { packColumns, unpackColumns } from './packColumns';
 import { getFirstRow } from './rows';
 import { queueStatement } from './statementQueue';
 
@@ -11,37 +19,28 @@ import { queueStatement } from './statementQueue';
 // functions build each write once for its set of columns. Values must be plain, not SQL.
 
 type Values = Record<string, unknown>;
-type Placeholders = Record<string, SQL>;
 
-interface PreparedWrite {
-  execute(values: Values): Promise<unknown>;
-}
+const statements = new Map<string, Query & { name: string }>();
 
-const preparedWrites = new Map<string, (db: Queryable) => PreparedWrite>();
-
-function getPreparedWrite(
-  db: Queryable,
+function executeWrite<Row extends QueryResultRow>(
+  tx: Transaction,
   operationName: string,
   values: Values,
-  buildQuery: (
-    db: Queryable,
-    placeholders: Placeholders,
-  ) => { prepare(name: string): PreparedWrite },
-): PreparedWrite {
-  const columnNames = Object.keys(values).filter((name) => values[name] !== undefined);
-  const cacheKey = `${operationName} ${columnNames.join()}`;
-  let getWrite = preparedWrites.get(cacheKey);
-  if (!getWrite) {
+  buildQuery: (placeholders: Record<string, SQL>) => { toSQL(): Query },
+): Promise<QueryResult<Row>> {
+  const valueNames = Object.keys(values).filter((name) => values[name] !== undefined);
+  const cacheKey = `${operationName} ${valueNames.join()}`;
+  let statement = statements.get(cacheKey);
+  if (!statement) {
     // The SQL wrapper bypasses Drizzle's column encoders, which reject null for a placeholder.
     const placeholders = Object.fromEntries(
-      columnNames.map((name) => [name, sql`${sql.placeholder(name)}`]),
+      valueNames.map((name) => [name, sql`${sql.placeholder(name)}`]),
     );
-    getWrite = definePreparedQuery(hash('sha1', cacheKey), (connection) =>
-      buildQuery(connection, placeholders),
-    );
-    preparedWrites.set(cacheKey, getWrite);
+    statement = { ...buildQuery(placeholders).toSQL(), name: hash('sha1', cacheKey) };
+    statements.set(cacheKey, statement);
   }
-  return getWrite(db);
+  const { name, sql: text, params } = statement;
+  return tx.$client.query<Row>({ name, text }, fillPlaceholders(params, values));
 }
 
 export function queueInsert<Table extends PgTable>(
@@ -49,31 +48,30 @@ export function queueInsert<Table extends PgTable>(
   table: Table,
   values: Table['$inferInsert'],
 ): void {
-  const write = getPreparedWrite(
-    tx,
-    `insert ${getTableName(table)}`,
-    values,
-    (connection, placeholders) => connection.insert<PgTable>(table).values(placeholders),
+  queueStatement(tx, () =>
+    executeWrite(tx, `insert ${getTableName(table)}`, values, (placeholders) =>
+      tx.insert<PgTable>(table).values(placeholders),
+    ),
   );
-  queueStatement(tx, () => write.execute(values));
 }
 
 export async function insertAndReturnRow<Table extends PgTable>(
-  db: Queryable,
+  tx: Transaction,
   table: Table,
   values: Table['$inferInsert'],
 ): Promise<Table['$inferSelect']> {
-  const write = getPreparedWrite(
-    db,
+  const columns = getTableColumns<PgTable>(table);
+  const { rows } = await executeWrite<{ packed: unknown[] }>(
+    tx,
     `insert-returning ${getTableName(table)}`,
     values,
-    (connection, placeholders) =>
-      connection
+    (placeholders) =>
+      tx
         .insert<PgTable>(table)
         .values(placeholders)
-        .returning({ row: packColumns(getTableColumns<PgTable>(table)) }),
+        .returning({ packed: packColumns(columns).as('packed') }),
   );
-  return getFirstRow((await write.execute(values)) as { row: Table['$inferSelect'] }[]).row;
+  return unpackColumns(columns, getFirstRow(rows).packed);
 }
 
 export function queueUpdate<Table extends PgTable & { id: PgColumn }>(
@@ -82,15 +80,13 @@ export function queueUpdate<Table extends PgTable & { id: PgColumn }>(
   rowId: string,
   changes: Partial<Table['$inferInsert']>,
 ): void {
-  const write = getPreparedWrite(
-    tx,
-    `update ${getTableName(table)}`,
-    changes,
-    (connection, placeholders) =>
-      connection
-        .update<PgTable>(table)
-        .set(placeholders)
-        .where(eq(table.id, sql.placeholder('rowId'))),
+  queueStatement(tx, () =>
+    executeWrite(
+      tx,
+      `update ${getTableName(table)}`,
+      { rowId, ...changes },
+      ({ rowId: id, ...placeholders }) =>
+        tx.update<PgTable>(table).set(placeholders).where(eq(table.id, id)),
+    ),
   );
-  queueStatement(tx, () => write.execute({ ...changes, rowId }));
 }

@@ -1,6 +1,7 @@
-import { Router, type Request } from 'express';
+import { Router, type Request, type RequestHandler } from 'express';
 import type { Access } from '@/contract/endpoint';
 import type { ServerContext } from '@/server/context';
+import { groupRows } from '@/server/db/rows';
 import { findSession, type Session } from '@/server/features/accounts/sessions';
 import { ApiError } from './ApiError';
 import { sendJsonUnlessUnchanged } from './conditionalRequest';
@@ -26,7 +27,7 @@ async function authorizeRequest(
   return session;
 }
 
-export function createApiRouter(context: ServerContext, routes: Route[]): Router {
+function createRouter(context: ServerContext, routes: Route[]): Router {
   const router = Router();
   for (const { endpoint, handle } of routes) {
     router[endpoint.method](endpoint.path, async (httpRequest, httpResponse) => {
@@ -46,4 +47,19 @@ export function createApiRouter(context: ServerContext, routes: Route[]): Router
     });
   }
   return router;
+}
+
+function getResourceName(path: string): string | undefined {
+  return path.split('/')[1]?.toLowerCase();
+}
+
+/** Express tries routes one by one, so each resource gets a short router of its own. */
+export function createApiRouter(context: ServerContext, routes: Route[]): RequestHandler {
+  const groups = groupRows(routes, ({ endpoint }) => getResourceName(endpoint.path));
+  const routers = new Map([...groups].map(([name, group]) => [name, createRouter(context, group)]));
+  return (request, response, next) => {
+    const router = routers.get(getResourceName(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }
