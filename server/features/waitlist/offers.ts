@@ -88,7 +88,7 @@ export async function offerFreeSpaces(
   }
   if (offered.length === 0) return;
 
-  await addLedgerDeltas(tx, zoneId, deltasByDay);
+  addLedgerDeltas(tx, zoneId, deltasByDay);
   createNotices(
     scope,
     offered.map((entry) => buildEntryNotice('waitlist_offer', entry, zone)),
