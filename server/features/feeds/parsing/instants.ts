@@ -1,8 +1,7 @@
-import { DAY_MS, fromWallClockMs } from '@/contract/rules/portTime';
+import { fromWallClockMs } from '@/contract/rules/portTime';
 import type { FeedMapping } from '../mapping';
 import { getImpliedOrder } from './dates';
 import { createFileError, quoteValue, RowError } from './errors';
-import { memoize } from './memoize';
 import { parseTimestamp } from './timestamps';
 
 const MIN_INSTANT_MS = Date.UTC(1971, 0, 1);
@@ -11,22 +10,7 @@ const MAX_INSTANT_MS = Date.UTC(2100, 0, 1);
 /** Throws a RowError whose message continues a sentence about the value. */
 export type InstantParser = (text: string) => { instant: Date; hasTime: boolean };
 
-/** Asks Intl once per day rather than once per value, except on the days when clocks change. */
-function createLocalTimeConverter(timeZone: string): (wallClockMs: number) => number {
-  const getOffsetMs = (wallClockMs: number) =>
-    wallClockMs - fromWallClockMs(wallClockMs, timeZone).getTime();
-  const getMidnightOffsetMs = memoize((dayIndex: number) => getOffsetMs(dayIndex * DAY_MS));
-  return (wallClockMs) => {
-    const dayIndex = Math.floor(wallClockMs / DAY_MS);
-    const offsetMs = getMidnightOffsetMs(dayIndex);
-    const isConstant = offsetMs === getMidnightOffsetMs(dayIndex + 1);
-    return wallClockMs - (isConstant ? offsetMs : getOffsetMs(wallClockMs));
-  };
-}
-
 export function createInstantParser({ dateOrder, timeZone }: FeedMapping): InstantParser {
-  const convertLocalTime = timeZone && createLocalTimeConverter(timeZone);
-
   return (text) => {
     const timestamp = parseTimestamp(text);
     if (!timestamp) throw new RowError('is not a date and time');
@@ -43,7 +27,7 @@ export function createInstantParser({ dateOrder, timeZone }: FeedMapping): Insta
 
     const hasTime = timeMs !== undefined;
     if (offsetMs !== undefined) return { instant: new Date(wallClockMs - offsetMs), hasTime };
-    if (convertLocalTime) return { instant: new Date(convertLocalTime(wallClockMs)), hasTime };
+    if (timeZone) return { instant: fromWallClockMs(wallClockMs, timeZone), hasTime };
     throw createFileError(
       `${quoteValue(text)} is a local time. Add --time-zone, as in --time-zone America/New_York, or set PORT_TIME_ZONE.`,
     );
