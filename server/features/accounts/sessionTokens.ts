@@ -3,7 +3,6 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { TokenClaims } from '@/contract/users';
 import type { ServerContext } from '@/server/context';
-import { getSigningKey } from '@/server/http/signingKey';
 
 // Keeps other tokens signed with JWT_SECRET from passing as session tokens.
 const SESSION_AUDIENCE = 'session';
@@ -15,14 +14,11 @@ const verifiedTokens = new LRUCache<string, { secret: string; claims: TokenClaim
   max: 10_000,
 });
 
-export async function signSessionToken(
-  { settings }: TokenContext,
-  claims: TokenClaims,
-): Promise<string> {
+export function signSessionToken({ settings }: TokenContext, claims: TokenClaims): Promise<string> {
   return new SignJWT({ ...claims })
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(SESSION_AUDIENCE)
-    .sign(await getSigningKey(settings));
+    .sign(Buffer.from(settings.JWT_SECRET));
 }
 
 /** Resolves with undefined when `token` is invalid or expired. Its session may still have ended. */
@@ -36,11 +32,15 @@ export async function verifySessionToken(
     return verified.claims;
   }
   try {
-    const { payload: claims } = await jwtVerify<TokenClaims>(token, await getSigningKey(settings), {
-      algorithms: ['HS256'],
-      audience: SESSION_AUDIENCE,
-      currentDate: now,
-    });
+    const { payload: claims } = await jwtVerify<TokenClaims>(
+      token,
+      Buffer.from(settings.JWT_SECRET),
+      {
+        algorithms: ['HS256'],
+        audience: SESSION_AUDIENCE,
+        currentDate: now,
+      },
+    );
     verifiedTokens.set(token, { secret: settings.JWT_SECRET, claims });
     return claims;
   } catch (error) {

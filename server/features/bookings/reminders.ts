@@ -42,7 +42,6 @@ function sendReminderBatch(
       lte(reminder.time, new Date(now.getTime() + reminder.leadMs)),
     );
     const stays = await lockBookings(tx, isDue).limit(SWEEP_BATCH_SIZE);
-    if (stays.length === 0) return 0;
     for (const { id } of stays) queueUpdate(tx, bookings, id, { [reminder.flag]: false });
     notifyEachOwner({ tx, now }, reminder.kind, stays);
     return stays.length;

@@ -5,7 +5,6 @@ import type { Endpoint } from '@/contract/endpoint';
 import { MINUTE_MS } from '@/contract/rules/portTime';
 import type { ServerContext } from '@/server/context';
 import { ApiError, requireFound } from '@/server/http/ApiError';
-import { getSigningKey } from '@/server/http/signingKey';
 import { users, type UserRow } from '../accounts/tables';
 
 const LINK_LIFETIME_MS = 10 * MINUTE_MS;
@@ -27,7 +26,7 @@ export async function createDownloadLink(
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(endpoint.path)
     .setExpirationTime(expiresAt)
-    .sign(await getSigningKey(settings));
+    .sign(Buffer.from(settings.JWT_SECRET));
   const url = new URL(`/api${endpoint.path}?token=${token}`, settings.PUBLIC_URL);
   return { url: url.href, expiresAt: expiresAt.toISOString() };
 }
@@ -37,7 +36,7 @@ export async function verifyDownloadToken(
   endpoint: Endpoint,
   token: string,
 ): Promise<{ user: UserRow; resourceId: string }> {
-  const { payload } = await jwtVerify<LinkClaims>(token, await getSigningKey(settings), {
+  const { payload } = await jwtVerify<LinkClaims>(token, Buffer.from(settings.JWT_SECRET), {
     algorithms: ['HS256'],
     audience: endpoint.path,
     currentDate: clock.now(),
